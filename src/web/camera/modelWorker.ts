@@ -1,0 +1,38 @@
+import { wrap } from 'comlink';
+import pTimeout from 'p-timeout';
+
+import type { ModelRole } from './regionAnalysis';
+import type { WorkerApi } from './worker/faceMesh.worker';
+
+/** Each call rejects if the worker crashes, hangs or is terminated. */
+export interface ModelWorker extends Omit<WorkerApi, 'loadModel'> {
+  /** Resolves when the model has run its first inference. */
+  loaded: Promise<void>;
+  terminate(): void;
+}
+
+/** Includes the download of 10 MB on first use. */
+const LOAD_TIMEOUT_MS = 120_000;
+const CALL_TIMEOUT_MS = 3_000;
+
+export function spawnModelWorker(role: ModelRole): ModelWorker {
+  const worker = new Worker(new URL('./worker/faceMesh.worker', window.location.href));
+  const remote = wrap<WorkerApi>(worker);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  worker.addEventListener('error', (event) => {
+    event.preventDefault();
+    abortController.abort(new Error(`The ${role} worker failed: ${event.message ?? 'not loaded'}`));
+  });
+
+  const callOptions = { milliseconds: CALL_TIMEOUT_MS, signal };
+  return {
+    loaded: pTimeout(remote.loadModel(role), { milliseconds: LOAD_TIMEOUT_MS, signal }),
+    analyzeRegion: (frame, region) => pTimeout(remote.analyzeRegion(frame, region), callOptions),
+    sleep: (durationMs) => pTimeout(remote.sleep(durationMs), callOptions),
+    terminate() {
+      worker.terminate();
+      abortController.abort();
+    },
+  };
+}

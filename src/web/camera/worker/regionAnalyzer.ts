@@ -1,0 +1,65 @@
+import type { Options } from '@mediapipe/face_mesh';
+
+import type { ModelRole, RegionAnalysis } from '../regionAnalysis';
+import { CROP_FACE_HEIGHTS } from '../regions';
+import type { Region } from '../regions';
+import { applyGain, getBrightness, getGain } from './exposure';
+import { getFaceRegion, measureFace, toFramePoints } from './faceGeometry';
+import { loadFaceMeshModel } from './faceMeshModel';
+
+export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<RegionAnalysis>;
+
+/** The model's cost grows with its input, and it reads a face at about 128 pixels. */
+const INPUT_SIZE_PIXELS = 256;
+/** Side of the square that holds only skin and features, in face heights. */
+const INNER_FACE_RATIO = 0.6;
+
+/** `meteredSize` is the side of the central area that sets the gain, as a fraction of the input. */
+const ROLE_SETTINGS: Record<ModelRole, { options: Options; meteredSize: number }> = {
+  tracker: {
+    options: { maxNumFaces: 1, refineLandmarks: true },
+    meteredSize: INNER_FACE_RATIO / CROP_FACE_HEIGHTS,
+  },
+  scanner: { options: { maxNumFaces: 4, refineLandmarks: false }, meteredSize: 1 },
+};
+
+export async function loadRegionAnalyzer(role: ModelRole): Promise<RegionAnalyzer> {
+  const { options, meteredSize } = ROLE_SETTINGS[role];
+  const findLandmarks = await loadFaceMeshModel(options);
+  const canvas = new OffscreenCanvas(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  const input = context.createImageData(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
+  // The first inference builds the graph and compiles the shaders.
+  await findLandmarks(input);
+
+  function readRegion(frame: VideoFrame, { centerX, centerY, size }: Region): ImageData {
+    const scale = INPUT_SIZE_PIXELS / size;
+    context.clearRect(0, 0, INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
+    context.drawImage(
+      frame,
+      (size / 2 - centerX) * scale,
+      (size / 2 - centerY) * scale,
+      frame.displayWidth * scale,
+      frame.displayHeight * scale,
+    );
+    return context.getImageData(0, 0, INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
+  }
+
+  return async (frame, region) => {
+    const frameSize = { width: frame.displayWidth, height: frame.displayHeight };
+    const image = readRegion(frame, region);
+    const brightness = getBrightness(image, { centerX: 0.5, centerY: 0.5, size: meteredSize });
+    applyGain(image, input, getGain(brightness));
+
+    const faces = (await findLandmarks(input)).map((landmarks) => {
+      const area = getFaceRegion(landmarks);
+      const points = toFramePoints(landmarks, region);
+      return {
+        region: getFaceRegion(points),
+        measurement: measureFace(points, frameSize),
+        brightness: getBrightness(image, { ...area, size: area.size * INNER_FACE_RATIO }),
+      };
+    });
+    return { faces, brightness };
+  };
+}
