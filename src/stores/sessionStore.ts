@@ -1,16 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
+import type { UnfocusedCause } from '../domain/detection';
 import type { PictureIssue } from '../domain/frame';
-import type { CameraFacing, ClipReason, FocusStatus, Totals } from '../domain/records';
+import type { CameraFacing, FocusStatus, Totals } from '../domain/records';
+import type { SessionPhase } from '../domain/session';
 
 export interface LiveSession {
   id: string;
   /** `finished` lasts until the final record is saved and the open clip is finalised. */
-  phase: 'running' | 'paused' | 'finished';
+  phase: SessionPhase;
   camera: CameraFacing;
   status: FocusStatus;
   /** Set while `status` is `unfocused`. */
-  unfocusedCause: Exclude<ClipReason, 'face_absent'> | null;
+  unfocusedCause: UnfocusedCause | null;
   pictureIssue: PictureIssue | null;
   /** Replaced when the timer reaches a new second or another field changes. */
   totals: Totals;
@@ -32,4 +35,19 @@ export type SessionStore = StoreApi<SessionStoreState>;
 
 export function createSessionStore(): SessionStore {
   return createStore<SessionStoreState>(() => ({ session: null, finishedSessionId: null }));
+}
+
+export function isSessionRunning({ session }: SessionStoreState): boolean {
+  return session?.phase === 'running';
+}
+
+function getDisplayedFields(session: LiveSession) {
+  return { ...session, totals: Math.floor(session.totals.totalMs / 1_000) };
+}
+
+/** Skips an update that would display the same, so a steady session renders once a second. */
+export function publishSession(store: SessionStore, session: LiveSession): void {
+  const previous = store.getState().session;
+  if (previous && shallow(getDisplayedFields(previous), getDisplayedFields(session))) return;
+  store.setState({ session, finishedSessionId: null });
 }

@@ -1,0 +1,69 @@
+import { computeCalibration } from '../domain/calibration';
+import type { AnalyzedFrame } from '../domain/frame';
+import { debounceIssue, getPictureIssue, NO_ISSUE } from '../domain/pictureQuality';
+import { CALIBRATION_DURATION_MS, MAX_FRAME_GAP_MS } from '../domain/thresholds';
+import type { Clock } from '../ports/device';
+import { createCalibrationStore, type CalibrationProgress } from '../stores/calibrationStore';
+import type { CalibrationService } from './appServices';
+import type { CameraManager } from './cameraManager';
+
+const CAMERA_UNAVAILABLE: CalibrationProgress = { phase: 'failed', failure: 'camera_unavailable' };
+
+export function createCalibrationService(clock: Clock, camera: CameraManager): CalibrationService {
+  const store = createCalibrationStore();
+  let pictureIssue = NO_ISSUE;
+  let sampledFrames: AnalyzedFrame[] = [];
+  let startedAtMs = 0;
+  let sampledAtMs = 0;
+
+  const isSampling = () => store.getState().progress.phase === 'sampling';
+
+  function sampleFrame(frame: AnalyzedFrame, nowMs: number): CalibrationProgress {
+    if (nowMs - sampledAtMs > MAX_FRAME_GAP_MS) return CAMERA_UNAVAILABLE;
+    sampledAtMs = nowMs;
+    sampledFrames.push(frame);
+    const fraction = (nowMs - startedAtMs) / CALIBRATION_DURATION_MS;
+    return fraction < 1 ? { phase: 'sampling', fraction } : computeCalibration(sampledFrames);
+  }
+
+  function onFrame(frame: AnalyzedFrame): void {
+    const nowMs = clock.getMonotonicMs();
+    pictureIssue = debounceIssue(pictureIssue, getPictureIssue(frame), nowMs);
+    store.setState({
+      isFaceVisible: frame.face !== null,
+      pictureIssue: pictureIssue.stable,
+      ...(isSampling() && { progress: sampleFrame(frame, nowMs) }),
+    });
+  }
+
+  function onFailure(): void {
+    pictureIssue = NO_ISSUE;
+    store.setState({
+      isFaceVisible: false,
+      pictureIssue: null,
+      ...(isSampling() && { progress: CAMERA_UNAVAILABLE }),
+    });
+  }
+
+  function resetCalibration(): void {
+    pictureIssue = NO_ISSUE;
+    store.setState(store.getInitialState());
+  }
+
+  return {
+    store,
+    openCamera(facing) {
+      resetCalibration();
+      return camera.acquireCamera({ facing, onFrame, onFailure });
+    },
+    startCalibration() {
+      if (isSampling()) return;
+      sampledFrames = [];
+      startedAtMs = sampledAtMs = clock.getMonotonicMs();
+      const isCameraRunning = camera.store.getState().status === 'running';
+      store.setState({
+        progress: isCameraRunning ? { phase: 'sampling', fraction: 0 } : CAMERA_UNAVAILABLE,
+      });
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { chunk, partition } from 'es-toolkit/array';
+
+import { isSessionActive } from '../domain/records';
+import { getLocalDay, sumFocusedMs } from '../domain/timeline';
+import type { AppPlatform } from '../ports/platform';
+import type { SessionStore } from '../stores/sessionStore';
+import type { LibraryService, SessionPage } from './appServices';
+import type { Persistence } from './persistence';
+
+const TODAY_PAGE_SIZE = 8;
+/** Sessions per step of "Delete all clips". */
+const DELETION_BATCH_SIZE = 20;
+
+export function createLibraryService(
+  { clipStorage, clock }: AppPlatform,
+  { sessionRepository, clipRepository, recovery, revisionStore, incrementRevision }: Persistence,
+  sessionStore: SessionStore,
+): LibraryService {
+  /** Includes a session of another browser tab, and ours even if no save has succeeded. */
+  async function listActiveSessionIds(): Promise<string[]> {
+    await recovery.waitUntilIdle();
+    const sessions = await sessionRepository.readSessions(
+      await sessionRepository.listRecoveryIds(),
+    );
+    const { session: liveSession } = sessionStore.getState();
+    const activeSessions = [
+      ...sessions.filter(isSessionActive),
+      ...(liveSession ? [liveSession] : []),
+    ];
+    return activeSessions.map(({ id }) => id);
+  }
+
+  async function deleteSession(sessionId: string): Promise<void> {
+    if ((await listActiveSessionIds()).includes(sessionId)) {
+      throw new Error(`Session "${sessionId}" is running or paused and cannot be deleted.`);
+    }
+    await clipRepository.deleteSessionClips([sessionId]);
+    await sessionRepository.removeSession(sessionId);
+  }
+
+  async function deleteAllClips(onProgress: (fraction: number) => void): Promise<void> {
+    const sessionIds = await clipRepository.listSessionIdsWithClips();
+    const allActiveIds = await listActiveSessionIds();
+    const [activeIds, inactiveIds] = partition(sessionIds, (id) => allActiveIds.includes(id));
+
+    const batches = chunk(inactiveIds, DELETION_BATCH_SIZE);
+    for (const [index, batch] of batches.entries()) {
+      onProgress(index / batches.length);
+      await clipRepository.deleteSessionClips(batch);
+    }
+    for (const sessionId of activeIds) {
+      for (const clip of await clipRepository.listSavedClips(sessionId)) {
+        await clipRepository.deleteClip(clip);
+      }
+    }
+    onProgress(1);
+  }
+
+  async function listSessions(limit: number, cursor?: string | null): Promise<SessionPage> {
+    await recovery.waitUntilIdle();
+    return sessionRepository.listSessions(limit, cursor);
+  }
+
+  return {
+    store: revisionStore,
+    listSessions,
+
+    async getSessionDetail(sessionId) {
+      await recovery.waitUntilIdle();
+      const [session] = await sessionRepository.readSessions([sessionId]);
+      if (!session) return null;
+      const [timeline, clips] = await Promise.all([
+        sessionRepository.readTimeline(session),
+        clipRepository.listSavedClips(sessionId),
+      ]);
+      return { session, timeline, clips };
+    },
+
+    async getTodayFocusedMs() {
+      const today = getLocalDay(clock.getEpochMs());
+      let focusedMs = 0;
+      let page: SessionPage | undefined;
+      do {
+        page = await listSessions(TODAY_PAGE_SIZE, page?.nextCursor);
+        for (const session of page.sessions) {
+          focusedMs += sumFocusedMs(await sessionRepository.readTimeline(session), today);
+          // Sessions do not overlap, so only the last one that started before today can reach it.
+          if (Date.parse(session.startedAt) < today.startEpochMs) return focusedMs;
+        }
+      } while (page.nextCursor);
+      return focusedMs;
+    },
+
+    getUsedBytes: () => clipStorage.getUsedBytes(),
+    openClip: (clip) => clipStorage.openClip(clip.filePath),
+    deleteClip: (clip) => clipRepository.deleteClip(clip).finally(incrementRevision),
+    deleteSession: (sessionId) => deleteSession(sessionId).finally(incrementRevision),
+    deleteAllClips: (onProgress) => deleteAllClips(onProgress).finally(incrementRevision),
+  };
+}

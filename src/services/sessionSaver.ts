@@ -1,0 +1,96 @@
+import pTimeout from 'p-timeout';
+
+import type { PendingClip, Session } from '../domain/records';
+import { SAVE_INTERVAL_MS } from '../domain/thresholds';
+import { listTimelineEntries, type Timeline } from '../domain/timeline';
+import type { ClipFileInfo } from '../ports/storage';
+import { createErrorLogger } from './errorLogger';
+import type { Persistence } from './persistence';
+
+export interface SessionSaver {
+  saveSession(session: Session, timeline: Timeline): void;
+  /** Not retried. Rejects while the session has no record, since nothing would list the clip. */
+  savePendingClip(clip: PendingClip): Promise<void>;
+  finalizeClip(clip: PendingClip, fileInfo: ClipFileInfo | null): void;
+  retryFailedWrites(): void;
+  /** `failed` lasts from a failed write until its retry succeeds. */
+  getStatus(): 'saved' | 'saving' | 'failed';
+}
+
+interface Write {
+  execute(): Promise<void>;
+  hasFailed: boolean;
+  /** The attempt in flight. Never rejects. */
+  attempt: Promise<void> | null;
+}
+
+const SESSION_WRITE_KEY = 'session';
+
+/** Holds each write of one session until it succeeds or a newer one replaces it. */
+export function createSessionSaver(
+  { sessionRepository, clipRepository, incrementRevision }: Persistence,
+  onStatusChanged: () => void,
+): SessionSaver {
+  const unsavedWrites = new Map<string, Write>();
+  let storedStatus: Session['status'] | null = null;
+  let storedEntryCount = 0;
+
+  function attemptWrite(key: string, write: Write): void {
+    write.attempt = pTimeout(write.execute(), { milliseconds: SAVE_INTERVAL_MS })
+      .then(
+        () => {
+          if (unsavedWrites.get(key) === write) unsavedWrites.delete(key);
+        },
+        (error: unknown) => {
+          const latestWrite = unsavedWrites.get(key) ?? write;
+          if (!latestWrite.hasFailed) createErrorLogger(`Write of "${key}"`)(error);
+          latestWrite.hasFailed = true;
+          write.attempt = null;
+        },
+      )
+      .then(onStatusChanged);
+  }
+
+  function submitWrite(key: string, execute: Write['execute']): void {
+    const write = { execute, hasFailed: unsavedWrites.get(key)?.hasFailed ?? false, attempt: null };
+    unsavedWrites.set(key, write);
+    attemptWrite(key, write);
+  }
+
+  return {
+    saveSession(session, timeline) {
+      submitWrite(SESSION_WRITE_KEY, async () => {
+        const entryCount = timeline.closedEntries.length + (timeline.openEntry ? 1 : 0);
+        const isTimelineDue = session.status !== 'running' || entryCount !== storedEntryCount;
+        const entries = isTimelineDue ? listTimelineEntries(timeline) : undefined;
+        await sessionRepository.saveSession(session, entries);
+        storedEntryCount = entryCount;
+        if (storedStatus !== session.status) incrementRevision();
+        storedStatus = session.status;
+      });
+    },
+
+    async savePendingClip(clip) {
+      if (!storedStatus) await unsavedWrites.get(SESSION_WRITE_KEY)?.attempt;
+      if (!storedStatus) throw new Error(`Session "${clip.sessionId}" has no stored record.`);
+      await clipRepository.appendClips(clip.sessionId, [clip]);
+    },
+
+    finalizeClip(clip, fileInfo) {
+      submitWrite(clip.filePath, () =>
+        clipRepository.finalizeClip(clip, fileInfo).then(incrementRevision),
+      );
+    },
+
+    retryFailedWrites() {
+      for (const [key, write] of unsavedWrites) {
+        if (!write.attempt) attemptWrite(key, write);
+      }
+    },
+
+    getStatus() {
+      if (unsavedWrites.size === 0) return 'saved';
+      return [...unsavedWrites.values()].some((write) => write.hasFailed) ? 'failed' : 'saving';
+    },
+  };
+}
