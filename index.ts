@@ -1,0 +1,4 @@
+import { createNativePlatform } from './src/native/createNativePlatform';
+import { registerApp } from './src/registerApp';
+
+registerApp(createNativePlatform());
