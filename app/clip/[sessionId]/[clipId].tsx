@@ -1,0 +1,1 @@
+export { ClipPlayerScreen as default } from '../../../src/components/clip/ClipPlayerScreen';

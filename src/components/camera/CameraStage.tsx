@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { usePlatform } from '../../contexts/AppContext';
+import { createStylesHook } from '../../contexts/ThemeContext';
+import { SPACING } from '../../design/theme';
+import { SoundModeNotice } from '../layout/SoundModeNotice';
+
+/** The camera feeds only the view that was attached last, so a covered screen has none. */
+const FocusedPreview = memo(function FocusedPreview() {
+  const { CameraPreview } = usePlatform();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {useIsFocused() && <CameraPreview />}
+    </View>
+  );
+});
+
+interface CameraStageProps extends PropsWithChildren {
+  /** Covers the picture, and says why there is none. */
+  placeholder: ReactNode;
+  notices: ReactNode;
+}
+
+/**
+ * The live picture, with `children` drawn over it. It has no rounded corners or permanent overlay,
+ * which the compositor would apply to every video frame.
+ */
+export function CameraStage({ placeholder, notices, children }: CameraStageProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.stage}>
+      <FocusedPreview />
+      {!placeholder && children}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={placeholder ? styles.placeholder : styles.notices}
+        contentContainerStyle={styles.overlayContent}
+      >
+        {notices}
+        <SoundModeNotice />
+        {placeholder}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  stage: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: colors.videoBackground,
+  },
+  notices: { flexGrow: 0 },
+  placeholder: { backgroundColor: colors.card },
+  overlayContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
+}));

@@ -1,0 +1,36 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../design/theme';
+import { TEXT_VARIANTS } from '../../design/typography';
+import { useTodayFocusedMs } from '../../hooks/libraryQueries';
+import { AppText, Card, DurationFigure, StatusIcon } from '../ui';
+
+export function TodayCard({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const today = useTodayFocusedMs();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.label}>
+        <StatusIcon status="focused" size={18} />
+        <AppText variant="strong" color="secondaryText">
+          {t('home.focusedToday')}
+        </AppText>
+      </View>
+      <View style={styles.figure}>
+        {today.isSuccess && (
+          <DurationFigure variant="heroFigure" durationMs={today.data} testID="today-focused" />
+        )}
+        {today.isError && <AppText color="secondaryText">{t('errors.loadTitle')}</AppText>}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  figure: { minHeight: TEXT_VARIANTS.heroFigure.lineHeight, justifyContent: 'center' },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../design/theme';
+import type { SessionDetail } from '../../services/appServices';
+import { screenStyles } from '../layout/Screen';
+import { Card, FadeInView, ListRow, Section } from '../ui';
+import { ClipRow } from './ClipRow';
+import { TimelineChart } from './TimelineChart';
+import { TotalsCard } from './TotalsCard';
+
+/** The content of Summary and Session Detail. */
+export function SessionReport({ detail }: { detail: SessionDetail }) {
+  const { t } = useTranslation();
+  const { session, clips } = detail;
+  return (
+    <FlatList
+      data={clips}
+      renderItem={({ item }) => <ClipRow clip={item} />}
+      tabIndex={0}
+      contentContainerStyle={screenStyles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <>
+          <FadeInView>
+            <TotalsCard session={session} />
+          </FadeInView>
+          {session.totalMs > 0 && detail.timeline.length > 0 && (
+            <Section index={1} title={t('report.timeline')}>
+              <TimelineChart detail={detail} />
+            </Section>
+          )}
+          <Section
+            index={2}
+            title={t('report.clips')}
+            detail={clips.length > 0 ? t('report.clipCount', { count: clips.length }) : undefined}
+          />
+        </>
+      }
+      ListEmptyComponent={
+        <Card isPadded={false}>
+          <ListRow
+            icon="film-outline"
+            label={t('report.noClipsTitle')}
+            description={t('report.noClipsMessage')}
+          />
+        </Card>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last section's rows are list items, which the list's gap would set too far from its title.
+  header: { gap: SPACING.md, marginBottom: -SPACING.xs },
+});

@@ -1,0 +1,78 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import { MIN_TOUCH_TARGET, SPACING } from '../../design/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLiveSession } from '../../hooks/useLiveSession';
+import { navigateHome } from '../../utils/navigation';
+import { AppText, Icon, SpringPressable } from '../ui';
+import { BANNER_APPEARANCE, type BannerState } from './useBannerState';
+
+/** A longer title does not fit one line of the display size on a 360 pt screen. */
+const MAX_DISPLAY_TITLE_LENGTH = 13;
+
+export function StatusBanner({ state }: { state: BannerState }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  const unfocusedCause = useLiveSession('unfocusedCause');
+  const { icon, foreground } = BANNER_APPEARANCE[state];
+  const title = t(`status.${state}`);
+  const detail =
+    state === 'unfocused'
+      ? unfocusedCause && t(`clipReason.${unfocusedCause}`)
+      : t(`statusDetail.${state}`);
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.header}>
+      {isFocused && foreground !== 'text' && (
+        <StatusBar style={colors[foreground] === colors.onAccent ? 'dark' : 'light'} />
+      )}
+      <Icon name={icon} size={36} color={foreground} />
+      <View accessible aria-live="polite" testID="status-banner" style={styles.text}>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          color={foreground}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {title}
+        </AppText>
+        <AppText variant="strong" color={foreground}>
+          {detail}
+        </AppText>
+      </View>
+      <SpringPressable
+        aria-label={t('session.goHome')}
+        onPress={navigateHome}
+        testID="leave-session-button"
+        style={styles.homeButton}
+      >
+        <Icon name="home-outline" size={22} color={foreground} />
+      </SpringPressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 96,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1, marginLeft: SPACING.sm },
+  homeButton: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,16 @@
+export { AppText } from './AppText';
+export { Badge } from './Badge';
+export { Button, ButtonRow } from './Button';
+export { Card, Divider } from './Card';
+export { ConfirmDialog, Dialog } from './Dialog';
+export { DurationFigure } from './DurationFigure';
+export { FadeInView } from './FadeInView';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { ListRow } from './ListRow';
+export { ErrorNotice, Notice } from './Notice';
+export { Section } from './Section';
+export { SpringPressable } from './SpringPressable';
+export { LoadingIndicator, QueryFallback, StateMessage } from './StateMessage';
+export { StatusIcon } from './StatusIcon';

@@ -1,0 +1,26 @@
+import { memoize } from 'es-toolkit';
+
+import type { FocusStatus, Language } from '../domain/records';
+import { createFormatter } from './createFormatter';
+import { createI18n } from './createI18n';
+
+const getI18n = memoize(createI18n);
+
+/** While the session runs, the notification's own chronometer shows the elapsed time. */
+export function getNotificationText(
+  language: Language,
+  status: FocusStatus | 'paused' | 'camera_unavailable',
+  elapsedMs: number,
+) {
+  const { t } = getI18n(language);
+  const duration = createFormatter(t, language).formatDuration(elapsedMs);
+  return {
+    channelName: t('notification.channelName'),
+    title: t(`status.${status}`),
+    body:
+      status === 'paused'
+        ? t('notification.pausedBody', { duration })
+        : t('notification.runningBody'),
+    pauseLabel: t('session.pause'),
+  };
+}
