@@ -1,4 +1,3 @@
-import { isSessionActive } from '../domain/records';
 import type { AppPlatform } from '../ports/platform';
 import type { ClipRepository } from './clipRepository';
 import { createErrorLogger } from './errorLogger';
@@ -23,11 +22,7 @@ export function createRecovery(
 
   async function recoverSession(sessionId: string): Promise<void> {
     const [session] = await sessionRepository.readSessions([sessionId]);
-    if (session && isSessionActive(session)) {
-      const endEpochMs = Date.parse(session.startedAt) + session.totalMs + session.pausedMs;
-      const endedAt = new Date(endEpochMs).toISOString();
-      await sessionRepository.saveSession({ ...session, status: 'interrupted', endedAt });
-    }
+    if (session && session.status !== 'finished') await sessionRepository.markInterrupted(session);
     const results = await Promise.allSettled(
       (await clipRepository.listPendingClips(sessionId)).map(async (clip) =>
         clipRepository.finalizeClip(clip, await clipStorage.probeClip(clip.filePath)),

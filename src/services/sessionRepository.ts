@@ -18,22 +18,36 @@ export type SessionRepository = ReturnType<typeof createSessionRepository>;
 
 /** An unreadable record is skipped and left in place. */
 export function createSessionRepository(keyValueStore: KeyValueStore) {
+  const interruptedSessions = new Map<string, Session>();
+
   async function readSessions(sessionIds: string[]): Promise<Session[]> {
     const texts = await keyValueStore.getMany(sessionIds.map((id) => getKey('session', id)));
-    return texts.flatMap((text) => sessionCodec.parse(text) ?? []);
+    return texts
+      .flatMap((text) => sessionCodec.parse(text) ?? [])
+      .map((session) => interruptedSessions.get(session.id) ?? session);
+  }
+
+  /** Without `timeline`, the stored one is kept. */
+  async function saveSession(session: Session, timeline?: TimelineEntry[]): Promise<void> {
+    const { id } = session;
+    const entries: [string, string][] = [];
+    if (isSessionActive(session)) entries.push([getKey('recovery', id), '1']);
+    if (timeline) entries.push([getKey('timeline', id), timelineCodec.serialize(timeline)]);
+    entries.push([getKey('session', id), sessionCodec.serialize(session)]);
+    await keyValueStore.setMany(entries);
   }
 
   return {
     readSessions,
+    saveSession,
 
-    /** Without `timeline`, the stored one is kept. */
-    async saveSession(session: Session, timeline?: TimelineEntry[]): Promise<void> {
-      const { id } = session;
-      const entries: [string, string][] = [];
-      if (isSessionActive(session)) entries.push([getKey('recovery', id), '1']);
-      if (timeline) entries.push([getKey('timeline', id), timelineCodec.serialize(timeline)]);
-      entries.push([getKey('session', id), sessionCodec.serialize(session)]);
-      await keyValueStore.setMany(entries);
+    /** Reads report the session as interrupted even if the write fails, as on a full disk. */
+    async markInterrupted(session: Session): Promise<void> {
+      const endEpochMs = Date.parse(session.startedAt) + session.totalMs + session.pausedMs;
+      const endedAt = new Date(endEpochMs).toISOString();
+      const interruptedSession: Session = { ...session, status: 'interrupted', endedAt };
+      interruptedSessions.set(session.id, interruptedSession);
+      await saveSession(interruptedSession);
     },
 
     async readTimeline(session: Session): Promise<TimelineEntry[]> {

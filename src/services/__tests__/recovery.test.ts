@@ -39,6 +39,14 @@ it.each([
   },
 );
 
+it('shows an unfinished session as interrupted when recovery cannot write', async () => {
+  const platform = createFakePlatform();
+  await storeSession(platform, { startedAt: '2027-03-01T08:00:00Z', status: 'running' });
+  platform.keyValueStore.rejectsWrites = true;
+  expect((await readNewestDetail(await launchApp(platform))).session.status).toBe('interrupted');
+  expect(await platform.keyValueStore.listKeys('recovery/')).toHaveLength(1);
+});
+
 it('recovers the session of a closed tab when this tab becomes active', async () => {
   const platform = createFakePlatform();
   await storeSession(platform, { startedAt: '2027-03-01T08:00:00Z', status: 'paused' });
