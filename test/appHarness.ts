@@ -35,9 +35,16 @@ export async function readNewestDetail({ library }: AppServices): Promise<Sessio
   return (await library.getSessionDetail(sessions[0]!.id))!;
 }
 
+/** `jest.clearAllTimers` alone also rewinds the clock. */
+export function discardTimers(): void {
+  const epochMs = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(epochMs);
+}
+
 /** Discards the running app with its timers, and launches a new one on the same storage. */
 export function killAndRelaunch(platform: FakePlatform): Promise<AppServices> {
-  jest.clearAllTimers();
+  discardTimers();
   return launchApp(createFakePlatform(platform));
 }
 
