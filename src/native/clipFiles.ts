@@ -14,7 +14,7 @@ export function getClipDirectoryUri(): string {
 }
 
 export function getClipUri(relativePath: string): string {
-  return getClipDirectoryUri() + encodeURI(relativePath);
+  return getClipDirectoryUri() + relativePath.split('/').map(encodeURIComponent).join('/');
 }
 
 export function getAbsoluteClipPath(relativePath: string): string {

@@ -72,7 +72,11 @@ export function createSessionNotifier(): SessionNotifier {
   });
 
   return {
-    requestPermission: () => requestMissingPermission().catch(noop),
+    async requestPermission() {
+      // The dialog takes the app out of the foreground, so a queued service start goes first.
+      await runInOrder(noop);
+      await requestMissingPermission().catch(noop);
+    },
     show(content) {
       latest = { content, receivedAtMs: HotalumiDevice.getMonotonicMs() };
       return runInOrder(displayLatest);

@@ -1,9 +1,8 @@
-import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 import { getDefaultCameraDevice, type CameraOutput } from 'react-native-vision-camera';
 
+import type { AnalyzedFrame } from '../../domain/frame';
 import type { CameraFacing } from '../../domain/records';
 import type { CameraFailure, FaceAnalyzer, FaceAnalyzerListener } from '../../ports/camera';
 import { isAppInBackground, lifecycle } from '../lifecycle';
@@ -12,16 +11,6 @@ import type { CaptureStore } from './captureStore';
 import { createFaceOutput } from './faceOutput';
 import { createPermissionRequester, hasCameraPermission } from './permission';
 
-/** The native start resolves before the camera opens and before the first inference loads the model. */
-const FIRST_FRAME_TIMEOUT_MS = 5_000;
-
-interface StartRequest {
-  listener: FaceAnalyzerListener;
-  /** False until the previous session is closed, so that its late events are dropped. */
-  isOpened: boolean;
-  resolveStart(): void;
-}
-
 function isCaptureForbidden(): boolean {
   return Platform.OS === 'ios' && isAppInBackground();
 }
@@ -29,18 +18,23 @@ function isCaptureForbidden(): boolean {
 export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   // On Android, configuring or disposing any session unbinds every camera of the process.
   const runInOrder = pLimit(1);
-  let currentRequest: StartRequest | null = null;
+  let latestCallId = 0;
+  /** Null until the previous session is closed, so that its late events are dropped. */
+  let activeListener: FaceAnalyzerListener | null = null;
   // Never disposed: on Android, `dispose` blocks on inference and calls a method of API level 35.
   let faceOutput: CameraOutput | null = null;
 
-  function notifyListener(notify: (listener: FaceAnalyzerListener) => void) {
-    if (!currentRequest?.isOpened) return;
-    currentRequest.resolveStart();
-    notify(currentRequest.listener);
+  function reportFrame(frame: AnalyzedFrame) {
+    // A result that was in flight when the app left would clear the reported failure.
+    if (!isCaptureForbidden()) activeListener?.onFrame(frame);
   }
 
   function reportFailure(failure: CameraFailure) {
-    notifyListener((listener) => listener.onFailure(failure));
+    activeListener?.onFailure(failure);
+  }
+
+  function reportUnavailable() {
+    reportFailure('unavailable');
   }
 
   function isPreviewVisible() {
@@ -49,25 +43,16 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
 
   async function openSession(facing: CameraFacing) {
     if (!hasCameraPermission()) return reportFailure('permission_denied');
-    if (isCaptureForbidden()) return reportFailure('unavailable');
+    if (isCaptureForbidden()) return reportUnavailable();
     const device = await getDefaultCameraDevice(facing);
     if (!device) return reportFailure('not_found');
-
     try {
-      faceOutput ??= createFaceOutput({
-        onFrame(frame) {
-          // A result that was in flight when the app left would clear the reported failure.
-          if (!isCaptureForbidden()) notifyListener((listener) => listener.onFrame(frame));
-        },
-        onFailure: reportFailure,
-      });
+      faceOutput ??= createFaceOutput({ onFrame: reportFrame, onFailure: reportFailure });
     } catch {
       return reportFailure('model_failed');
     }
 
-    const session = await createCaptureSession(device, faceOutput, () =>
-      reportFailure('unavailable'),
-    );
+    const session = await createCaptureSession(device, faceOutput, reportUnavailable);
     store.setState({ session });
     await session.start(isPreviewVisible());
   }
@@ -78,44 +63,37 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
     await session?.close();
   }
 
-  function replaceRequest(request: StartRequest | null) {
-    currentRequest?.resolveStart();
-    currentRequest = request;
-  }
-
   function updatePreview() {
-    runInOrder(() => store.getState().session?.setPreviewVisible(isPreviewVisible())).catch(() =>
-      reportFailure('unavailable'),
-    );
+    runInOrder(async () => {
+      await store.getState().session?.setPreviewVisible(isPreviewVisible());
+    }).catch(reportUnavailable);
   }
 
   store.subscribe((state, previousState) => {
     if (state.mountedPreviewCount !== previousState.mountedPreviewCount) updatePreview();
   });
   lifecycle.subscribe(() => {
-    if (isCaptureForbidden()) reportFailure('unavailable');
+    if (isCaptureForbidden()) reportUnavailable();
     updatePreview();
   });
 
   return {
     requestPermission: createPermissionRequester(),
 
-    async start(facing, listener) {
-      const request: StartRequest = { listener, isOpened: false, resolveStart: noop };
-      const firstEvent = new Promise<void>((resolve) => (request.resolveStart = resolve));
-      replaceRequest(request);
-
-      await runInOrder(async () => {
+    start(facing, listener) {
+      const callId = ++latestCallId;
+      activeListener = null;
+      return runInOrder(async () => {
         await closeSession();
-        if (request !== currentRequest) return;
-        request.isOpened = true;
+        if (callId !== latestCallId) return;
+        activeListener = listener;
         await openSession(facing);
       });
-      await pTimeout(firstEvent, { milliseconds: FIRST_FRAME_TIMEOUT_MS });
     },
 
     stop() {
-      replaceRequest(null);
+      latestCallId += 1;
+      activeListener = null;
       return runInOrder(closeSession);
     },
   };
