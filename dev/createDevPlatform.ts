@@ -8,6 +8,7 @@ import { createFakeFaceAnalyzer } from './camera/fakeFaceAnalyzer';
 import { createSwitchableCamera } from './camera/switchableCamera';
 import { devStore } from './devStore';
 import {
+  addPolicyScreenEvents,
   createFakeSessionNotifier,
   createFakeTonePlayer,
   fakeClipSharer,
@@ -56,6 +57,7 @@ export function createDevPlatform(): { platform: AppPlatform; toolbarActions: To
           return webPlatform.wakeLocks.setWakeState(wakeState);
         },
       },
+      lifecycle: addPolicyScreenEvents(webPlatform.lifecycle),
       deviceVerifier: fakeDeviceVerifier,
       clipSharer: fakeClipSharer,
       sessionNotifier,

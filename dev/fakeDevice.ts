@@ -1,4 +1,5 @@
 import type {
+  AppLifecycle,
   ClipSharer,
   DeviceVerifier,
   Ringer,
@@ -21,6 +22,23 @@ export const fakeRinger: Ringer = {
     devStore.setState({ ringerMode });
   },
 };
+
+/** On a phone, the app is in the background while a system screen is open. */
+export function addPolicyScreenEvents(lifecycle: AppLifecycle): AppLifecycle {
+  return {
+    subscribe(listener) {
+      const unsubscribeFromPage = lifecycle.subscribe(listener);
+      const unsubscribeFromStore = devStore.subscribe(({ isPolicyScreenOpen }, previousState) => {
+        if (isPolicyScreenOpen === previousState.isPolicyScreenOpen) return;
+        listener(isPolicyScreenOpen ? 'background' : 'active');
+      });
+      return () => {
+        unsubscribeFromPage();
+        unsubscribeFromStore();
+      };
+    },
+  };
+}
 
 export const fakeDeviceVerifier: DeviceVerifier = {
   verifyOwner: async () => devStore.getState().verificationResult,

@@ -1,0 +1,86 @@
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+declare global {
+  interface Window {
+    capturedTracks: MediaStreamTrack[];
+    reportSoundUse(description: string): void;
+  }
+}
+
+/** What the pages and workers of a browser context have done. */
+export interface ContextAudit {
+  requestUrls: string[];
+  /** Console warnings and errors, and uncaught exceptions. */
+  consoleProblems: string[];
+  /** Requests for a microphone, and calls that could make a sound or a vibration. */
+  soundUses: string[];
+  /** A test that provokes a failure adds the messages that it expects. */
+  expectedProblems: RegExp[];
+}
+
+/** Runs in the page, before the app. Every observed call still reaches the browser. */
+function observeDeviceCalls() {
+  window.capturedTracks = [];
+  if (!navigator.mediaDevices) return;
+
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
+    if (constraints?.audio) window.reportSoundUse('getUserMedia with audio');
+    const stream = await getUserMedia(constraints);
+    window.capturedTracks.push(...stream.getTracks());
+    return stream;
+  };
+
+  function observeFunction<T extends CallableFunction>(name: string, original: T) {
+    return new Proxy(original, {
+      apply(...callArguments) {
+        window.reportSoundUse(name);
+        return Reflect.apply(...callArguments);
+      },
+    });
+  }
+  navigator.vibrate = observeFunction('vibrate', navigator.vibrate);
+  AudioNode.prototype.connect = observeFunction('Web Audio', AudioNode.prototype.connect);
+  Audio.prototype.play = observeFunction('audio element', Audio.prototype.play);
+}
+
+export async function startAudit(context: BrowserContext): Promise<ContextAudit> {
+  const audit: ContextAudit = {
+    requestUrls: [],
+    consoleProblems: [],
+    soundUses: [],
+    expectedProblems: [],
+  };
+  context.on('request', (request) => audit.requestUrls.push(request.url()));
+  context.on('page', (page) =>
+    page.on('websocket', (socket) => audit.requestUrls.push(socket.url())),
+  );
+  context.on('weberror', (webError) => audit.consoleProblems.push(String(webError.error())));
+  context.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type())) audit.consoleProblems.push(message.text());
+  });
+  await context.exposeFunction('reportSoundUse', (name: string) => audit.soundUses.push(name));
+  await context.addInitScript(observeDeviceCalls);
+  return audit;
+}
+
+export function expectCleanAudit(audit: ContextAudit, appUrl: string): void {
+  // `blob:` and `data:` URLs have no host.
+  const ownHosts = ['', new URL(appUrl).host];
+  expect({
+    externalUrls: audit.requestUrls.filter((url) => !ownHosts.includes(new URL(url).host)),
+    soundUses: audit.soundUses,
+    consoleProblems: audit.consoleProblems.filter(
+      (problem) => !audit.expectedProblems.some((pattern) => pattern.test(problem)),
+    ),
+  }).toEqual({ externalUrls: [], soundUses: [], consoleProblems: [] });
+}
+
+/** Waits until exactly `trackCount` of the camera tracks that `page` has opened are live. */
+export async function expectLiveTrackCount(page: Page, trackCount: number): Promise<void> {
+  const countLiveTracks = () =>
+    page.evaluate(
+      () => window.capturedTracks.filter((track) => track.readyState === 'live').length,
+    );
+  await expect.poll(countLiveTracks).toBe(trackCount);
+}
