@@ -42,7 +42,11 @@ export function CameraLayout({
         >
           <View style={styles.stage}>{stage}</View>
           <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panelContent}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={!isLandscape && styles.fitContent}
+              contentContainerStyle={styles.panelContent}
+            >
               {children}
             </ScrollView>
             <View style={styles.actions}>
@@ -61,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
   column: { maxWidth: MAX_COLUMN_WIDTH },
   row: { flexDirection: 'row' },
   stage: { flex: 1 },
+  fitContent: { flexGrow: 0 },
   bottomPanel: { maxHeight: '62%' },
   sidePanel: { width: '50%', maxWidth: 380 },
   panelContent: {

@@ -54,6 +54,11 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.videoBackground,
   },
   notices: { flexGrow: 0 },
-  placeholder: { backgroundColor: colors.card },
+  placeholder: {
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   overlayContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
 }));

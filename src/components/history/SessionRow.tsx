@@ -8,34 +8,33 @@ import type { Session } from '../../domain/records';
 import { getPercentages } from '../../domain/totals';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLiveSession } from '../../hooks/useLiveSession';
+import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { BucketBar } from '../report/BucketBar';
 import { SessionBadge } from '../report/SessionBadge';
 import { AppText, Card, Icon } from '../ui';
 
 interface SessionRowProps extends Pick<
   PressableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'onPressIn'
+  'accessibilityActions' | 'onAccessibilityAction'
 > {
   session: Session;
-  shouldIgnorePress?(): boolean;
 }
 
-export function SessionRow({ session, shouldIgnorePress, ...props }: SessionRowProps) {
+export function SessionRow({ session, ...props }: SessionRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateTime, formatDuration, formatPercentage } = useFormatter();
   const isLive = useLiveSession('id') === session.id;
   const percentages = getPercentages(session);
-
-  function openSession() {
-    if (!shouldIgnorePress?.()) router.navigate(isLive ? '/session' : `/history/${session.id}`);
-  }
+  const tapHandlers = useTapHandlers(() =>
+    router.navigate(isLive ? '/session' : `/history/${session.id}`),
+  );
 
   return (
     <Card isPadded={false}>
       <Pressable
         role="button"
-        onPress={openSession}
+        {...tapHandlers}
         testID="session-row"
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         {...props}

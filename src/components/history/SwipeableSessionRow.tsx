@@ -22,15 +22,12 @@ export const SwipeableSessionRow = memo(function SwipeableSessionRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // A browser reports the end of a mouse drag as a press too.
-  const hasDraggedRef = useRef(false);
   if (isSessionActive(session)) return <SessionRow session={session} />;
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onRequestDelete(session);
@@ -48,8 +45,6 @@ export const SwipeableSessionRow = memo(function SwipeableSessionRow({
     >
       <SessionRow
         session={session}
-        onPressIn={() => (hasDraggedRef.current = false)}
-        shouldIgnorePress={() => hasDraggedRef.current}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onRequestDelete(session)}
       />

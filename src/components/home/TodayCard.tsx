@@ -6,12 +6,16 @@ import { SPACING } from '../../design/theme';
 import { TEXT_VARIANTS } from '../../design/typography';
 import { useTodayFocusedMs } from '../../hooks/libraryQueries';
 import { AppText, Card, DurationFigure, StatusIcon } from '../ui';
+import { FireflyGlow } from './FireflyGlow';
+
+const MINUTE_MS = 60_000;
 
 export function TodayCard({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const today = useTodayFocusedMs();
   return (
     <Card style={styles.card}>
+      <FireflyGlow />
       <View style={styles.label}>
         <StatusIcon status="focused" size={18} />
         <AppText variant="strong" color="secondaryText">
@@ -20,7 +24,12 @@ export function TodayCard({ children }: PropsWithChildren) {
       </View>
       <View style={styles.figure}>
         {today.isSuccess && (
-          <DurationFigure variant="heroFigure" durationMs={today.data} testID="today-focused" />
+          <DurationFigure
+            variant="heroFigure"
+            durationMs={today.data}
+            smallestUnit={today.data > 0 && today.data < MINUTE_MS ? 'second' : 'minute'}
+            testID="today-focused"
+          />
         )}
         {today.isError && <AppText color="secondaryText">{t('errors.loadTitle')}</AppText>}
       </View>

@@ -24,7 +24,9 @@ export function Screen({ header, actions, errorMessage, children }: ScreenProps)
       <View style={styles.column}>
         {header}
         <View style={styles.body}>{children}</View>
-        <SoundModeNotice style={styles.footer} />
+        <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+          <SoundModeNotice style={styles.footer} />
+        </ScrollView>
         {!!(errorMessage || actions) && (
           <View style={styles.footer}>
             {!!errorMessage && <ErrorNotice message={errorMessage} />}
@@ -57,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   body: { flex: 1 },
+  notice: { flexGrow: 0, maxHeight: '45%' },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   title: { flex: 1 },
   action: { width: MIN_TOUCH_TARGET },

@@ -16,6 +16,7 @@ export function SoundModeNotice({ style }: Pick<ViewProps, 'style'>) {
   const isFocused = useIsFocused();
   const openSettings = useMutation({
     mutationFn: async () => ringer?.openPolicyAccessSettings(),
+    onSuccess: () => soundMode.dismissRefusal(),
   });
   if (!refusal || !isFocused) return null;
 

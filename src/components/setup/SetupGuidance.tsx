@@ -9,10 +9,10 @@ import { useCameraStatus } from '../../hooks/useCameraStatus';
 import type { CalibrationStoreState } from '../../stores/calibrationStore';
 import { AppText, Icon } from '../ui';
 
-function getStep({ progress, isFaceVisible }: CalibrationStoreState, isCameraStarting: boolean) {
+function getStep({ progress, isFaceVisible }: CalibrationStoreState, isCameraRunning: boolean) {
   switch (progress.phase) {
     case 'idle':
-      if (isCameraStarting) return 'starting';
+      if (!isCameraRunning) return 'waiting';
       return isFaceVisible ? 'ready' : 'positioning';
     case 'sampling':
       return 'sampling';
@@ -24,7 +24,7 @@ function getStep({ progress, isFaceVisible }: CalibrationStoreState, isCameraSta
 }
 
 const TITLE_COLORS: Record<ReturnType<typeof getStep>, ColorName> = {
-  starting: 'text',
+  waiting: 'text',
   positioning: 'text',
   ready: 'text',
   sampling: 'text',
@@ -40,9 +40,9 @@ const TITLE_COLORS: Record<ReturnType<typeof getStep>, ColorName> = {
 export function SetupGuidance() {
   const { t } = useTranslation();
   const { backgroundCapture } = usePlatform();
-  const isCameraStarting = useCameraStatus() === 'starting';
+  const isCameraRunning = useCameraStatus() === 'running';
   const step = useStore(useServices().calibration.store, (state) =>
-    getStep(state, isCameraStarting),
+    getStep(state, isCameraRunning),
   );
   const title = t(`setup.steps.${step}.title`);
   useAnnouncement(title);
@@ -53,7 +53,7 @@ export function SetupGuidance() {
         <AppText variant="heading" color={TITLE_COLORS[step]}>
           {title}
         </AppText>
-        <AppText>{t(`setup.steps.${step === 'starting' ? 'positioning' : step}.message`)}</AppText>
+        <AppText>{t(`setup.steps.${step === 'waiting' ? 'positioning' : step}.message`)}</AppText>
       </View>
       <View testID="background-capture-notice" style={styles.footnote}>
         <Icon name="information-circle-outline" size={17} color="secondaryText" />

@@ -54,7 +54,7 @@ function CalibrationView({ isRecalibrating }: { isRecalibrating: boolean }) {
           title={t(isRecalibrating ? 'setup.recalibrationTitle' : 'setup.title')}
           action={
             <IconButton
-              icon="camera-reverse-outline"
+              icon="camera-reverse"
               label={t(`setup.switchTo.${otherFacing}`)}
               onPress={() => setFacing(otherFacing)}
               testID="switch-camera-button"

@@ -34,7 +34,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { background, foreground } = isDisabled ? DISABLED_COLORS : BUTTON_COLORS[variant];
-  const borderColor = colors[variant === 'secondary' && !isDisabled ? 'border' : background];
+  const borderColor = colors[variant === 'secondary' || isDisabled ? 'border' : background];
   return (
     <SpringPressable
       aria-label={label}
