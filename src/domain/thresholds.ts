@@ -2,6 +2,8 @@ import type { ClipReason } from './records';
 
 // Analysis
 export const FRAME_INTERVAL_MS = 200;
+/** A frame that arrives this much before the end of a trigger duration still completes it. */
+export const FRAME_JITTER_MS = 50;
 /** A longer interval between frames is unmeasurable and resets the conditions. */
 export const MAX_FRAME_GAP_MS = 2_000;
 
