@@ -30,7 +30,7 @@ export class FaceTracker {
   private lastFace: DetectedFace | undefined;
   private missedFrameCount = 0;
   private frameCount = 0;
-  /** The other faces in the last scan that was made while a face was tracked. */
+  /** The faces that were last seen beside the tracked one. */
   private bystanders: Region[] = [];
   /** A bystander is tracked only until a face of similar size appears. */
   private isTrackingBystander = false;
@@ -87,7 +87,10 @@ export class FaceTracker {
     const target =
       getLargestFace(faces.filter((face) => !isBystander(face))) ??
       (this.missedFrameCount >= BYSTANDER_DELAY_FRAME_COUNT ? getLargestFace(faces) : undefined);
-    if (target) this.isTrackingBystander = isBystander(target);
+    if (!target) return undefined;
+    this.isTrackingBystander = isBystander(target);
+    if (!this.isTrackingBystander)
+      this.bystanders = faces.filter((face) => !isSameFace(face, target));
     return target;
   }
 }
