@@ -1,6 +1,8 @@
+import type { Session } from '../src/domain/records';
 import type { AppPlatform } from '../src/ports/platform';
 import type { AppServices, SessionDetail } from '../src/services/appServices';
 import { createAppServices } from '../src/services/createAppServices';
+import { createSessionRepository } from '../src/services/sessionRepository';
 import type { FakeFaceAnalyzer } from './fakeCamera';
 import { createFakePlatform, type FakePlatform } from './fakePlatform';
 import { BASELINE } from './frames';
@@ -33,6 +35,11 @@ export function installFakeTimers(now = '2027-03-01T09:00:00Z'): void {
 export async function readNewestDetail({ library }: AppServices): Promise<SessionDetail> {
   const { sessions } = await library.listSessions(1);
   return (await library.getSessionDetail(sessions[0]!.id))!;
+}
+
+/** Returns the newest session as stored, without the totals that are still unsaved. */
+export async function readStoredSession({ keyValueStore }: AppPlatform): Promise<Session> {
+  return (await createSessionRepository(keyValueStore).listSessions(1)).sessions[0]!;
 }
 
 /** `jest.clearAllTimers` alone also rewinds the clock. */

@@ -1,4 +1,5 @@
 import {
+  FRAME_JITTER_MS,
   MAX_DISAGREEING_FRAME_COUNT,
   MAX_UNKNOWN_DURATION_MS,
   MIN_AGREEMENT_RATIO,
@@ -67,7 +68,8 @@ function addSample(
 
   // The window slides, so a long run of blinking does not delay a closure that follows it.
   const windowStartIndex = samples.findLastIndex(
-    ({ timeMs, isAgreeing }) => isAgreeing && sample.timeMs - timeMs >= triggerDurationMs,
+    ({ timeMs, isAgreeing }) =>
+      isAgreeing && sample.timeMs - timeMs >= triggerDurationMs - FRAME_JITTER_MS,
   );
   if (windowStartIndex < 0) return { isActive: false, samples };
 

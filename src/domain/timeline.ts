@@ -11,6 +11,8 @@ import {
 import { addToBucket, BUCKET_KEYS, EMPTY_BUCKETS, sumBuckets } from './totals';
 
 const MINUTE_MS = 60_000;
+/** The first entries also end at a change of status, so the chart of a short session is exact. */
+const SINGLE_STATUS_ENTRY_COUNT = 30;
 
 /** The open entry is kept apart, so that a frame costs the same however long the session is. */
 export interface Timeline {
@@ -28,6 +30,18 @@ function getEpochMinute(epochMs: number): number {
   return Math.floor(epochMs / MINUTE_MS);
 }
 
+function canExtendEntry(
+  entry: TimelineEntry,
+  entryIndex: number,
+  epochMinute: number,
+  status: FocusStatus,
+): boolean {
+  return (
+    entry.epochMinute === epochMinute &&
+    (entryIndex >= SINGLE_STATUS_ENTRY_COUNT || entry[BUCKET_KEYS[status]] > 0)
+  );
+}
+
 /** Adds the `durationMs` that end at `endEpochMs`, split at wall-clock minute boundaries. */
 export function addToTimeline(
   timeline: Timeline,
@@ -37,7 +51,8 @@ export function addToTimeline(
 ): Timeline {
   let { openEntry } = timeline;
   // Checking the end first keeps drift between the two clocks from reopening the previous minute.
-  if (openEntry?.epochMinute === getEpochMinute(endEpochMs - 1)) {
+  const endMinute = getEpochMinute(endEpochMs - 1);
+  if (openEntry && canExtendEntry(openEntry, timeline.closedEntries.length, endMinute, status)) {
     return { ...timeline, openEntry: addToBucket(openEntry, status, durationMs) };
   }
 
@@ -45,7 +60,7 @@ export function addToTimeline(
   let startEpochMs = endEpochMs - durationMs;
   while (startEpochMs < endEpochMs) {
     const epochMinute = getEpochMinute(startEpochMs);
-    if (openEntry?.epochMinute !== epochMinute) {
+    if (!openEntry || !canExtendEntry(openEntry, closedEntries.length, epochMinute, status)) {
       if (openEntry) closedEntries.push(openEntry);
       openEntry = { epochMinute, ...EMPTY_BUCKETS };
     }
@@ -87,15 +102,28 @@ export interface TimelineColumn extends Buckets {
   durationMs: number;
 }
 
-/** Merges consecutive entries into at most `maxColumnCount` columns. */
-export function groupTimeline(entries: TimelineEntry[], maxColumnCount: number): TimelineColumn[] {
-  let endOffsetMs = 0;
-  return chunk(entries, Math.max(1, Math.ceil(entries.length / maxColumnCount))).map((group) => {
-    const buckets = sumEntries(group);
-    const durationMs = sumBuckets(buckets);
-    endOffsetMs += durationMs;
-    return { ...buckets, offsetMs: endOffsetMs - durationMs, durationMs };
+function groupByMinute(entries: TimelineEntry[]): TimelineEntry[][] {
+  const groups: TimelineEntry[][] = [];
+  entries.forEach((entry, index) => {
+    if (entry.epochMinute !== entries[index - 1]?.epochMinute) groups.push([]);
+    groups.at(-1)?.push(entry);
   });
+  return groups;
+}
+
+/** Returns at most `maxColumnCount` columns: of one status each if possible, else of whole minutes. */
+export function groupTimeline(entries: TimelineEntry[], maxColumnCount: number): TimelineColumn[] {
+  const isExact = entries.length <= Math.min(SINGLE_STATUS_ENTRY_COUNT, maxColumnCount);
+  const groups = isExact ? chunk(entries, 1) : groupByMinute(entries);
+  let endOffsetMs = 0;
+  return chunk(groups, Math.max(1, Math.ceil(groups.length / maxColumnCount))).map(
+    (columnGroups) => {
+      const buckets = sumEntries(columnGroups.flat());
+      const durationMs = sumBuckets(buckets);
+      endOffsetMs += durationMs;
+      return { ...buckets, offsetMs: endOffsetMs - durationMs, durationMs };
+    },
+  );
 }
 
 export interface EpochRange {

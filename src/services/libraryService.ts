@@ -1,6 +1,6 @@
 import { chunk, partition } from 'es-toolkit/array';
 
-import { isSessionActive } from '../domain/records';
+import { isSessionActive, type Session } from '../domain/records';
 import { getLocalDay, sumFocusedMs } from '../domain/timeline';
 import type { AppPlatform } from '../ports/platform';
 import type { SessionStore } from '../stores/sessionStore';
@@ -56,9 +56,16 @@ export function createLibraryService(
     onProgress(1);
   }
 
+  /** The record of the running session is up to one save interval behind. */
+  function applyLiveTotals(session: Session): Session {
+    const { session: liveSession } = sessionStore.getState();
+    return liveSession?.id === session.id ? { ...session, ...liveSession.totals } : session;
+  }
+
   async function listSessions(limit: number, cursor?: string | null): Promise<SessionPage> {
     await recovery.waitUntilIdle();
-    return sessionRepository.listSessions(limit, cursor);
+    const page = await sessionRepository.listSessions(limit, cursor);
+    return { ...page, sessions: page.sessions.map(applyLiveTotals) };
   }
 
   return {
@@ -67,7 +74,7 @@ export function createLibraryService(
 
     async getSessionDetail(sessionId) {
       await recovery.waitUntilIdle();
-      const [session] = await sessionRepository.readSessions([sessionId]);
+      const [session] = (await sessionRepository.readSessions([sessionId])).map(applyLiveTotals);
       if (!session) return null;
       const [timeline, clips] = await Promise.all([
         sessionRepository.readTimeline(session),

@@ -64,10 +64,26 @@ it('splits time at wall-clock minute boundaries', () => {
   script.playFrames(READING, 400).advanceTime(119_800).finishSession();
   expect(listTimelineEntries(script.state.timeline)).toEqual([
     { epochMinute: 0, focusedMs: 100, unfocusedMs: 0, unmeasurableMs: 0 },
-    { epochMinute: 1, focusedMs: 100, unfocusedMs: 0, unmeasurableMs: 59_900 },
+    { epochMinute: 1, focusedMs: 100, unfocusedMs: 0, unmeasurableMs: 0 },
+    { epochMinute: 1, focusedMs: 0, unfocusedMs: 0, unmeasurableMs: 59_900 },
     { epochMinute: 2, focusedMs: 0, unfocusedMs: 0, unmeasurableMs: 60_000 },
     { epochMinute: 3, focusedMs: 0, unfocusedMs: 0, unmeasurableMs: 100 },
   ]);
+});
+
+it('charts a short session by status, and one with many changes by minute', () => {
+  const script = new SessionScript().playFrames(EYES_CLOSED, 8_000).playFrames(ABSENT, 4_000);
+  const getColumns = () => groupTimeline(listTimelineEntries(script.state.timeline), 60);
+  script.playFrames(READING, 1);
+  expect(getColumns()).toMatchObject([
+    { offsetMs: 0, durationMs: 3_000, focusedMs: 3_000 },
+    { offsetMs: 3_000, durationMs: 5_000, unfocusedMs: 5_000 },
+    { offsetMs: 8_000, durationMs: 4_000, unmeasurableMs: 4_000 },
+  ]);
+
+  script.playFrames([READING, ABSENT], 167_800).finishSession();
+  expect(getColumns().map(({ offsetMs }) => offsetMs)).toEqual([0, 60_000, 120_000]);
+  expect(listTimelineEntries(script.state.timeline)).toHaveLength(33);
 });
 
 describe('properties', () => {

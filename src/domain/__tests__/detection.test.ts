@@ -104,6 +104,11 @@ describe.each([200, 500])('with a frame every %i ms', (frameIntervalMs) => {
   });
 });
 
+it('does not wait another frame when frames arrive slightly early', () => {
+  const script = new SessionScript(BASELINE, 199).playFrames(EYES_CLOSED, 4_000);
+  expect(script.clips).toMatchObject([{ offsetMs: 2_985 }]);
+});
+
 describe('individual faces', () => {
   it('glasses: fluctuating scores make no clip', () => {
     const frames = [

@@ -30,7 +30,7 @@ it.each([
       unfocusedMs: 10_000,
       endedAt: '2027-03-01T09:01:30.200Z',
     });
-    expect(timeline.map(sumBuckets)).toEqual([59_800, 30_200]);
+    expect(timeline.map(sumBuckets)).toEqual([59_800, 20_200, 10_000]);
     expect([clips.length, platform.clipStorage.files.size]).toEqual([
       expectedClipCount,
       expectedClipCount,

@@ -3,6 +3,7 @@ import {
   installFakeTimers,
   launchApp,
   readNewestDetail,
+  readStoredSession,
 } from '../../../test/appHarness';
 import { createFakePlatform } from '../../../test/fakePlatform';
 import { BASELINE, EYES_CLOSED, READING, TURNED_AWAY } from '../../../test/frames';
@@ -85,8 +86,8 @@ it('stalled timers: frames alone drive clips, saves and the notification', async
     await jest.advanceTimersByTimeAsync(0);
     notificationTitles.add(platform.sessionNotifier.notification?.title);
   }
-  const { session, clips } = await readNewestDetail(app);
-  expect(session.totalMs).toBe(120_000);
+  const { clips } = await readNewestDetail(app);
+  expect((await readStoredSession(platform)).totalMs).toBe(120_000);
   expect(clips).toMatchObject([{ offsetMs: 10_000, durationMs: 60_000 }]);
   expect([...notificationTitles]).toEqual(['focused', 'unfocused']);
 });
@@ -102,7 +103,7 @@ it('stalled process: the whole stall is unmeasurable and makes no clip', async (
 });
 
 it('shows a failed save and retries it', async () => {
-  const { app, platform, playCamera, getLiveSession } = await beginTestSession();
+  const { platform, playCamera, getLiveSession } = await beginTestSession();
   platform.keyValueStore.rejectsWrites = true;
   await playCamera(READING, 25_000);
   expect(getLiveSession()).toMatchObject({ hasSaveFailed: true, totals: { totalMs: 25_000 } });
@@ -110,7 +111,7 @@ it('shows a failed save and retries it', async () => {
   platform.keyValueStore.rejectsWrites = false;
   await playCamera(READING, 1_000);
   expect(getLiveSession()?.hasSaveFailed).toBe(false);
-  expect((await readNewestDetail(app)).session.totalMs).toBe(20_000);
+  expect((await readStoredSession(platform)).totalMs).toBe(20_000);
 });
 
 it('shows a save that never settles as failed', async () => {
@@ -143,8 +144,8 @@ it.each([
   ['background', 'running'],
   ['destroyed', 'paused'],
 ] as const)('saves at once on the %s event, as %s', async (event, status) => {
-  const { app, platform, playCamera } = await beginTestSession();
+  const { platform, playCamera } = await beginTestSession();
   await playCamera(READING, 7_000);
   platform.lifecycle.emitEvent(event);
-  expect((await readNewestDetail(app)).session).toMatchObject({ status, totalMs: 7_000 });
+  expect(await readStoredSession(platform)).toMatchObject({ status, totalMs: 7_000 });
 });
