@@ -1,7 +1,8 @@
-import { chromium, type BrowserContext } from '@playwright/test';
+import { chromium, expect, type Page } from '@playwright/test';
 import { once } from 'node:events';
-import puppeteer from 'puppeteer-core';
+import puppeteer, { type Browser } from 'puppeteer-core';
 
+import { getChromiumPath, getFakeWebcamArguments } from '../../tools/chromium';
 import { expectCleanAudit, startAudit, type ContextAudit } from './contextAudit';
 import { productionTest } from './webcamFixtures';
 
@@ -11,10 +12,13 @@ const UNTHROTTLING_SWITCHES = [
   '--disable-backgrounding-occluded-windows',
   '--disable-renderer-backgrounding',
 ];
+/** Chromium's sandbox does not run as root. */
+const SANDBOX_SWITCHES = process.getuid?.() === 0 ? ['--no-sandbox'] : [];
 
 interface ChromiumProcess {
-  context: BrowserContext;
-  audit: ContextAudit;
+  puppeteerBrowser: Browser;
+  /** Returns the first tab. While Playwright is connected, it keeps every tab visible. */
+  connectPlaywright(): Promise<Page>;
   /** Sends SIGKILL to the browser and all of its child processes. */
   kill(): Promise<void>;
 }
@@ -24,41 +28,37 @@ interface ChromiumProcess {
  * throttled, and each launch of a test reopens the same profile on disk.
  */
 export const processTest = productionTest.extend<{ launchChromium(): Promise<ChromiumProcess> }>({
-  async launchChromium({ launchOptions, baseURL }, provide, testInfo) {
-    const launchedProcesses: ChromiumProcess[] = [];
+  async launchChromium({ y4mPath, baseURL }, provide, testInfo) {
+    const killFunctions: ChromiumProcess['kill'][] = [];
+    const audits: ContextAudit[] = [];
 
     await provide(async () => {
-      const launcher = await puppeteer.launch({
-        executablePath: launchOptions.executablePath,
-        args: [
-          ...launchOptions.args!,
-          '--accept-lang=en-US',
-          ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
-        ],
+      const killController = new AbortController();
+      const puppeteerBrowser = await puppeteer.launch({
+        executablePath: getChromiumPath(),
+        args: [...getFakeWebcamArguments(y4mPath), ...SANDBOX_SWITCHES, '--accept-lang=en-US'],
         ignoreDefaultArgs: UNTHROTTLING_SWITCHES,
         userDataDir: testInfo.outputPath('profile'),
+        signal: killController.signal,
       });
-      const browserProcess = launcher.process()!;
-      const exited = once(browserProcess, 'exit');
-      await launcher.disconnect();
-
-      // Playwright's defaults include focus emulation, which keeps every tab visible.
-      const browser = await chromium.connectOverCDP(launcher.wsEndpoint(), { noDefaults: true });
-      const context = browser.contexts()[0]!;
-      await context.grantPermissions(['camera', 'screen-wake-lock']);
+      const exited = once(puppeteerBrowser.process()!, 'exit');
 
       async function kill() {
-        const isRunning = browserProcess.exitCode === null && browserProcess.signalCode === null;
-        // Puppeteer makes the browser the leader of its own process group.
-        if (isRunning) process.kill(-browserProcess.pid!, 'SIGKILL');
-        await exited;
+        killController.abort();
+        expect(await exited).toEqual([null, 'SIGKILL']);
       }
-      const launchedProcess = { context, audit: await startAudit(context), kill };
-      launchedProcesses.push(launchedProcess);
-      return launchedProcess;
+      killFunctions.push(kill);
+
+      async function connectPlaywright() {
+        const browser = await chromium.connectOverCDP(puppeteerBrowser.wsEndpoint());
+        const context = browser.contexts()[0]!;
+        audits.push(await startAudit(context));
+        return context.pages()[0]!;
+      }
+      return { puppeteerBrowser, connectPlaywright, kill };
     });
 
-    await Promise.all(launchedProcesses.map(({ kill }) => kill()));
-    for (const { audit } of launchedProcesses) expectCleanAudit(audit, baseURL!);
+    await Promise.all(killFunctions.map((kill) => kill()));
+    for (const audit of audits) expectCleanAudit(audit, baseURL!);
   },
 });

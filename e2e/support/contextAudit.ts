@@ -3,6 +3,7 @@ import { expect, type BrowserContext, type Page } from '@playwright/test';
 declare global {
   interface Window {
     capturedTracks: MediaStreamTrack[];
+    wakeLockSentinels: WakeLockSentinel[];
     reportSoundUse(description: string): void;
   }
 }
@@ -21,7 +22,8 @@ export interface ContextAudit {
 /** Runs in the page, before the app. Every observed call still reaches the browser. */
 function observeDeviceCalls() {
   window.capturedTracks = [];
-  if (!navigator.mediaDevices) return;
+  window.wakeLockSentinels = [];
+  if (!isSecureContext) return;
 
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = async (constraints) => {
@@ -29,6 +31,13 @@ function observeDeviceCalls() {
     const stream = await getUserMedia(constraints);
     window.capturedTracks.push(...stream.getTracks());
     return stream;
+  };
+
+  const requestWakeLock = navigator.wakeLock.request.bind(navigator.wakeLock);
+  navigator.wakeLock.request = async (type) => {
+    const sentinel = await requestWakeLock(type);
+    window.wakeLockSentinels.push(sentinel);
+    return sentinel;
   };
 
   function observeFunction<T extends CallableFunction>(name: string, original: T) {
@@ -83,4 +92,10 @@ export async function expectLiveTrackCount(page: Page, trackCount: number): Prom
       () => window.capturedTracks.filter((track) => track.readyState === 'live').length,
     );
   await expect.poll(countLiveTracks).toBe(trackCount);
+}
+
+export async function expectWakeLockCount(page: Page, lockCount: number): Promise<void> {
+  const countHeldLocks = () =>
+    page.evaluate(() => window.wakeLockSentinels.filter((sentinel) => !sentinel.released).length);
+  await expect.poll(countHeldLocks).toBe(lockCount);
 }

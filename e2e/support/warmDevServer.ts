@@ -1,5 +1,7 @@
 import { request } from '@playwright/test';
 
+import { getDevBundleUrl } from './devServer';
+
 const BUNDLE_TIMEOUT_MS = 600_000;
 
 /** Makes Metro transform every module, lazy ones included, before any real-time test starts. */
@@ -9,9 +11,7 @@ export default async function warmDevServer(): Promise<void> {
     failOnStatusCode: true,
     timeout: BUNDLE_TIMEOUT_MS,
   });
-  const html = await (await client.get('/')).text();
-  const bundleUrl = /src="([^"]+\.bundle\?[^"]+)"/.exec(html)?.[1];
-  if (!bundleUrl) throw new Error(`The dev server's page has no bundle script:\n${html}`);
+  const bundleUrl = (await getDevBundleUrl(client)).href;
   await client.get(bundleUrl.replace('lazy=true', 'lazy=false'));
   await client.get(bundleUrl);
   await client.dispose();
