@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 

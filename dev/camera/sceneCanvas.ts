@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 
 import { createIllustration, PICTURE_HEIGHT, PICTURE_WIDTH } from './illustration';
 import { NORMAL_BRIGHTNESS, type Scene } from './scenes';

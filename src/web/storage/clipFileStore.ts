@@ -1,4 +1,5 @@
-import { chunk as splitIntoBatches, sum, sumBy } from 'es-toolkit';
+import { chunk as splitIntoBatches } from 'es-toolkit/array';
+import { sum, sumBy } from 'es-toolkit/math';
 
 import type { ClipStorage } from '../../ports/storage';
 import type { Database, WriteTransaction } from './database';
