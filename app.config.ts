@@ -92,7 +92,7 @@ const config: ExpoConfig = {
       {
         // An upper bound, not an allocation. The default of 6 MB holds under a year of long days.
         AsyncStorage_db_size_in_MB: '512',
-        // Twice the template's limits: release lint loads every camera and audio library at once.
+        // Twice the template's limits, as a margin for the camera, ML Kit and audio libraries.
         'org.gradle.jvmargs': '-Xmx4096m -XX:MaxMetaspaceSize=1024m',
       },
     ],

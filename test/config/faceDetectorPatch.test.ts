@@ -30,3 +30,9 @@ describe('heat: the installed face detector drops surplus frames before inferenc
     );
   });
 });
+
+test('iOS reports a nil result without an error as a frame without faces', () => {
+  expect(readDetectorSource('ios')).toMatch(
+    /if error == nil \{\n.*\n\s*let faces = faces \?\? \[\]/,
+  );
+});

@@ -1,4 +1,4 @@
-import { installFakeTimers, launchApp, readNewestDetail } from '../appHarness';
+import { discardTimers, installFakeTimers, launchApp, readNewestDetail } from '../appHarness';
 import { READING } from './cameraDouble';
 import { createPlatformOn } from './libraryMocks';
 import { createPhone, type Phone } from './phone';
@@ -26,7 +26,7 @@ export function launchAdapters(phoneOrOs: Phone | PhoneOs) {
   const phone = typeof phoneOrOs === 'string' ? createPhone(phoneOrOs) : phoneOrOs;
   launchedPhones.push(phone);
   // The timers of an earlier process end with it.
-  jest.clearAllTimers();
+  discardTimers();
   return { phone, platform: createPlatformOn(phone) };
 }
 
