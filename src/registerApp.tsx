@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { once } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 import { getLocales } from 'expo-localization';
@@ -13,6 +14,7 @@ import { selectLanguage } from './i18n/languages';
 import type { AppPlatform } from './ports/platform';
 import type { AppServices } from './services/appServices';
 import { createAppServices } from './services/createAppServices';
+import { createErrorLogger } from './services/errorLogger';
 
 /**
  * Starts the app on `platform`. The services are created once, outside React, so a session
@@ -24,18 +26,22 @@ export function registerApp(
 ): void {
   void SplashScreen.preventAutoHideAsync();
   const routes = require.context('../app');
-  const deviceLanguage = selectLanguage(getLocales());
-  const startup = Promise.all([
-    createAppServices(platform, { deviceLanguage, getNotificationText }),
-    // The system font replaces a font that fails to load.
-    loadFonts({ ...FONT_ASSETS, ...Ionicons.font }).catch(console.warn),
-  ]);
+  // Deferred to the first mount, because Android also runs the entry for a notification event.
+  const startServices = once(async () => {
+    const deviceLanguage = selectLanguage(getLocales());
+    const [services] = await Promise.all([
+      createAppServices(platform, { deviceLanguage, getNotificationText }),
+      // The system font replaces a font that fails to load.
+      loadFonts({ ...FONT_ASSETS, ...Ionicons.font }).catch(createErrorLogger('loadFonts')),
+    ]);
+    return services;
+  });
 
   function App() {
     const [services, setServices] = useState<AppServices>();
     useEffect(() => {
       if (services) SplashScreen.hide();
-      else void startup.then(([createdServices]) => setServices(createdServices));
+      else void startServices().then(setServices);
     }, [services]);
 
     return (

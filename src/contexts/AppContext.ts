@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util';
 import { createContext, use } from 'react';
 
 import type { AppPlatform } from '../ports/platform';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 import { createContext, use, useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 

@@ -45,7 +45,7 @@ const lightColors: Colors = {
   dangerSurface: '#FCE7E7',
   onDanger: '#FFFFFF',
   focused: '#059669',
-  unfocused: '#D97706',
+  unfocused: '#D27306',
   unmeasurable: '#78716C',
   onUnmeasurable: '#FFFFFF',
   scrim: '#1C191780',

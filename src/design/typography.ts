@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Language } from '../domain/records';
@@ -27,14 +27,21 @@ interface TextVariantSpec {
   fontWeight: keyof typeof INTER_FAMILIES;
   /** Upper limit of the system's text scale. Text that is already large grows less. */
   maxScale: number;
-  /** Holds digits only, so it is tabular Inter in every language. */
-  isFigure?: true;
+  /** Holds digits or the app's name, so it is Inter with tabular figures in every language. */
+  isLatinOnly?: true;
 }
 
 export const TEXT_VARIANTS = {
-  heroFigure: { fontSize: 64, lineHeight: 76, fontWeight: '700', maxScale: 1.1, isFigure: true },
-  largeFigure: { fontSize: 48, lineHeight: 58, fontWeight: '700', maxScale: 1.2, isFigure: true },
-  figure: { fontSize: 18, lineHeight: 24, fontWeight: '600', maxScale: 1.6, isFigure: true },
+  heroFigure: { fontSize: 64, lineHeight: 76, fontWeight: '700', maxScale: 1.1, isLatinOnly: true },
+  largeFigure: {
+    fontSize: 48,
+    lineHeight: 58,
+    fontWeight: '700',
+    maxScale: 1.2,
+    isLatinOnly: true,
+  },
+  figure: { fontSize: 18, lineHeight: 24, fontWeight: '600', maxScale: 1.6, isLatinOnly: true },
+  wordmark: { fontSize: 32, lineHeight: 40, fontWeight: '700', maxScale: 1.2, isLatinOnly: true },
   display: { fontSize: 32, lineHeight: 40, fontWeight: '700', maxScale: 1.2 },
   title: { fontSize: 24, lineHeight: 32, fontWeight: '700', maxScale: 1.4 },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '600', maxScale: 1.6 },
@@ -48,14 +55,14 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 function getTextStyle(spec: TextVariantSpec, language: Language): TextStyle {
-  const { fontSize, lineHeight, fontWeight, isFigure } = spec;
-  if (isFigure || INTER_LANGUAGES.includes(language)) {
+  const { fontSize, lineHeight, fontWeight, isLatinOnly } = spec;
+  if (isLatinOnly || INTER_LANGUAGES.includes(language)) {
     return {
       fontSize,
       lineHeight,
       fontFamily: INTER_FAMILIES[fontWeight],
       letterSpacing: fontSize >= TEXT_VARIANTS.heading.fontSize ? fontSize * -0.02 : 0,
-      ...(isFigure && { fontVariant: ['tabular-nums'] }),
+      ...(isLatinOnly && { fontVariant: ['tabular-nums'] }),
     };
   }
   const minLineHeight = language === 'hi' ? fontSize * MIN_DEVANAGARI_LINE_HEIGHT_RATIO : 0;

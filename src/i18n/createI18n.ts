@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '../domain/records';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 
 import type { FocusStatus, Language } from '../domain/records';
 import { createFormatter } from './createFormatter';

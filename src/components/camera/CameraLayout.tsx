@@ -32,6 +32,7 @@ export function CameraLayout({
       <View style={[styles.frame, !isLandscape && styles.column]}>
         <SafeAreaView
           edges={['left', 'right']}
+          testID="camera-header"
           style={{ paddingTop: top, backgroundColor: colors[headerColor] }}
         >
           {header}

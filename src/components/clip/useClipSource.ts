@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../contexts/AppContext';

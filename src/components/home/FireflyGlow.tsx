@@ -4,9 +4,9 @@ import Svg, { Circle, Defs, G, RadialGradient, Stop } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 
 const FIREFLIES = [
-  { cx: 104, cy: 34, radius: 4.5 },
-  { cx: 62, cy: 24, radius: 2 },
-  { cx: 124, cy: 72, radius: 2.5 },
+  { cx: 112, cy: 34, radius: 4.5 },
+  { cx: 76, cy: 18, radius: 2 },
+  { cx: 130, cy: 68, radius: 2.5 },
 ];
 const HALO_SCALE = 9;
 

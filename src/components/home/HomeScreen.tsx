@@ -14,7 +14,7 @@ import {
   Card,
   FadeInView,
   IconButton,
-  ListRow,
+  InfoRow,
   Notice,
   QueryFallback,
   Section,
@@ -29,7 +29,7 @@ function RecentSessions() {
   if (sessions.data.length === 0) {
     return (
       <Card isPadded={false}>
-        <ListRow
+        <InfoRow
           icon="book-outline"
           tint="accent"
           label={t('home.emptyTitle')}
@@ -51,7 +51,7 @@ export function HomeScreen() {
     <Screen
       header={
         <View style={styles.header}>
-          <AppText role="heading" variant="display" style={styles.title}>
+          <AppText role="heading" variant="wordmark" style={styles.title}>
             Hotalumi
           </AppText>
           <IconButton

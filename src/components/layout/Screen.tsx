@@ -25,7 +25,7 @@ export function Screen({ header, actions, errorMessage, children }: ScreenProps)
         {header}
         <View style={styles.body}>{children}</View>
         <ScrollView alwaysBounceVertical={false} style={styles.notice}>
-          <SoundModeNotice style={styles.footer} />
+          <SoundModeNotice style={styles.noticeContent} />
         </ScrollView>
         {!!(errorMessage || actions) && (
           <View style={styles.footer}>
@@ -60,10 +60,13 @@ const useStyles = createStylesHook((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   body: { flex: 1 },
   notice: { flexGrow: 0, maxHeight: '45%' },
+  noticeContent: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.lg,
+    borderTopWidth: 1,
+    borderColor: colors.raised,
   },
 }));

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../design/theme';
 import type { SessionDetail } from '../../services/appServices';
 import { screenStyles } from '../layout/Screen';
-import { Card, FadeInView, ListRow, Section } from '../ui';
+import { Card, FadeInView, InfoRow, Section } from '../ui';
 import { ClipRow } from './ClipRow';
 import { TimelineChart } from './TimelineChart';
 import { TotalsCard } from './TotalsCard';
@@ -39,7 +39,7 @@ export function SessionReport({ detail }: { detail: SessionDetail }) {
       }
       ListEmptyComponent={
         <Card isPadded={false}>
-          <ListRow
+          <InfoRow
             icon="film-outline"
             label={t('report.noClipsTitle')}
             description={t('report.noClipsMessage')}

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,22 +40,24 @@ export function TotalsCard({ session }: { session: Session }) {
       </View>
       <BucketBar percentages={percentages} height={12} />
       {FOCUS_STATUSES.map((status) => (
-        <View key={status} accessible style={styles.row}>
-          <StatusIcon status={status} size={18} />
-          <View style={[styles.wrappingRow, styles.fill]}>
+        <View key={status} accessible style={styles.wrappingRow}>
+          <View style={styles.row}>
+            <StatusIcon status={status} size={18} />
             <AppText>{t(`status.${status}`)}</AppText>
-            <AppText color="secondaryText" testID={`${status}-duration`}>
+          </View>
+          <View style={[styles.row, styles.values]}>
+            <AppText color="secondaryText" testID={`${status}-duration`} style={styles.duration}>
               {formatDuration(buckets[BUCKET_KEYS[status]], 'second')}
             </AppText>
+            <AppText
+              variant="strong"
+              align="right"
+              testID={`${status}-percentage`}
+              style={styles.percentage}
+            >
+              {formatPercentage(percentages[status])}
+            </AppText>
           </View>
-          <AppText
-            variant="strong"
-            align="right"
-            testID={`${status}-percentage`}
-            style={styles.percentage}
-          >
-            {formatPercentage(percentages[status])}
-          </AppText>
         </View>
       ))}
       {session.pausedMs >= 1000 && (
@@ -86,7 +88,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  fill: { flex: 1 },
-  percentage: { minWidth: 38 },
+  values: { maxWidth: '100%', marginLeft: 'auto' },
+  duration: { flexShrink: 1 },
+  percentage: { minWidth: 46, flexShrink: 0 },
   footnote: { alignItems: 'flex-start', gap: SPACING.sm },
 });

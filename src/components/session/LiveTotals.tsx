@@ -43,7 +43,7 @@ export function StatusCounters() {
         <View key={status} accessible style={styles.counter}>
           <View style={styles.label}>
             <StatusIcon status={status} size={14} />
-            <AppText variant="label" color="secondaryText">
+            <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.4}>
               {t(`status.${status}`)}
             </AppText>
           </View>

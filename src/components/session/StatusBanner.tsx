@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { MIN_TOUCH_TARGET, SPACING } from '../../design/theme';
@@ -11,13 +11,15 @@ import { navigateHome } from '../../utils/navigation';
 import { AppText, Icon, SpringPressable } from '../ui';
 import { BANNER_APPEARANCE, type BannerState } from './useBannerState';
 
-/** A longer title does not fit one line of the display size on a 360 pt screen. */
-const MAX_DISPLAY_TITLE_LENGTH = 13;
+/** In points: the width that the icons take, and that of a letter at the display size. */
+const ICON_AREA_WIDTH = 112;
+const DISPLAY_LETTER_WIDTH = 19;
 
 export function StatusBanner({ state }: { state: BannerState }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isFocused = useIsFocused();
+  const textWidth = useWindowDimensions().width - ICON_AREA_WIDTH;
   const unfocusedCause = useLiveSession('unfocusedCause');
   const { icon, foreground } = BANNER_APPEARANCE[state];
   const title = t(`status.${state}`);
@@ -36,14 +38,13 @@ export function StatusBanner({ state }: { state: BannerState }) {
       <View accessible aria-live="polite" testID="status-banner" style={styles.text}>
         <AppText
           role="heading"
-          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          variant={title.length * DISPLAY_LETTER_WIDTH > textWidth ? 'title' : 'display'}
           color={foreground}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          allowFontScaling={false}
         >
           {title}
         </AppText>
-        <AppText variant="strong" color={foreground}>
+        <AppText variant="strong" color={foreground} maxFontSizeMultiplier={1.3}>
           {detail}
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { Screen, ScreenScrollView } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { Card, Divider, ListRow, Section } from '../ui';
+import { Card, Divider, InfoRow, Section } from '../ui';
 import { OptionRow } from './OptionRow';
 import { StorageCard } from './StorageCard';
 import { SwitchRow } from './SwitchRow';
@@ -78,14 +78,14 @@ export function SettingsScreen() {
         </Section>
         <Section index={2} title={t('settings.privacy')}>
           <Card isPadded={false} testID="privacy-note">
-            <ListRow
+            <InfoRow
               icon="shield-checkmark-outline"
               tint="accent"
               label={t('settings.onDeviceTitle')}
               description={t('settings.onDeviceMessage')}
             />
             <Divider />
-            <ListRow
+            <InfoRow
               icon="pulse-outline"
               label={t('settings.diagnosticsTitle')}
               description={t('settings.diagnosticsMessage')}
@@ -96,7 +96,7 @@ export function SettingsScreen() {
           <Card isPadded={false}>
             {tonePlayer && (
               <>
-                <ListRow
+                <InfoRow
                   icon="volume-high-outline"
                   label={t('tone.name')}
                   description={`${t('tone.instructions')}\n\n${t('tone.notice')}`}
@@ -105,7 +105,7 @@ export function SettingsScreen() {
                 <Divider />
               </>
             )}
-            <ListRow
+            <InfoRow
               icon="information-circle-outline"
               label={t('disclaimer.title')}
               description={t('disclaimer.message')}

@@ -57,11 +57,7 @@ export function ListRow({
 
   if (!props.onPress) {
     return (
-      <View
-        accessible
-        testID={props.testID}
-        style={[styles.row, !!description && styles.paragraph]}
-      >
+      <View accessible testID={props.testID} style={styles.row}>
         {content}
       </View>
     );
@@ -92,7 +88,6 @@ const useStyles = createStylesHook((colors) => ({
     // The enclosing card clips a focus ring that is drawn outside the row.
     outlineOffset: -SPACING.xs,
   },
-  paragraph: { alignItems: 'flex-start', paddingVertical: SPACING.lg },
   pressed: { backgroundColor: colors.raised },
   text: { flex: 1, gap: 2 },
   labelLine: {

@@ -8,6 +8,7 @@ export { FadeInView } from './FadeInView';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { InfoRow } from './InfoRow';
 export { ListRow } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
 export { Section } from './Section';
