@@ -3,7 +3,9 @@ import type { ClipFileStore } from '../storage/clipFileStore';
 import { finalizeClip } from './finalizeClip';
 
 /** An MP4 fragment ends at a key frame, so this bounds the video that a killed browser loses. */
-const CHUNK_DURATION_MS = 1_000;
+const KEY_FRAME_INTERVAL_MS = 1_000;
+/** With a slice as long as a fragment, one that ends slightly early waits for the next. */
+const TIME_SLICE_MS = KEY_FRAME_INTERVAL_MS / 2;
 const VIDEO_BITS_PER_SECOND = 600_000;
 
 const MP4_FORMAT = { mimeType: 'video/mp4;codecs=avc1', fileExtension: 'mp4' };
@@ -28,7 +30,7 @@ async function recordVideo(stream: MediaStream, options: RecordingOptions) {
   const recorderOptions = {
     mimeType: getRecordingFormat().mimeType,
     videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
-    videoKeyFrameIntervalDuration: CHUNK_DURATION_MS,
+    videoKeyFrameIntervalDuration: KEY_FRAME_INTERVAL_MS,
   };
   const recorder = new MediaRecorder(new MediaStream(stream.getVideoTracks()), recorderOptions);
   const stopRecorder = () => recorder.stop();
@@ -44,7 +46,7 @@ async function recordVideo(stream: MediaStream, options: RecordingOptions) {
   const flushRecorder = () => recorder.state === 'recording' && recorder.requestData();
   recorder.addEventListener('dataavailable', flushRecorder, { once: true });
   recorder.onstart = options.onStart;
-  recorder.start(CHUNK_DURATION_MS);
+  recorder.start(TIME_SLICE_MS);
   options.stopSignal.addEventListener('abort', stopRecorder);
 
   await new Promise((resolve) => (recorder.onstop = resolve));

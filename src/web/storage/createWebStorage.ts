@@ -5,9 +5,6 @@ import { createDatabase } from './database';
 import { createKeyValueStore } from './keyValueStore';
 import { createQuotaMonitor } from './quotaMonitor';
 
-/** Room for the longest clip and its remuxed copy. */
-const QUOTA_PROBE_BYTES = 10_000_000;
-
 export interface WebStorage {
   keyValueStore: KeyValueStore;
   clipStorage: ClipStorage;
@@ -15,24 +12,14 @@ export interface WebStorage {
 }
 
 export function createWebStorage(): WebStorage {
-  const quotaMonitor = createQuotaMonitor(writeQuotaProbe);
-  const database = createDatabase(quotaMonitor.reportQuotaExceeded);
+  const database = createDatabase();
   const clipFileStore = createClipFileStore(database);
-
-  async function writeQuotaProbe() {
-    await database.runWrite(['quotaProbes'], (transaction) =>
-      transaction.objectStore('quotaProbes').put(new Blob([new ArrayBuffer(QUOTA_PROBE_BYTES)]), 0),
-    );
-    await database.runWrite(['quotaProbes'], (transaction) =>
-      transaction.objectStore('quotaProbes').clear(),
-    );
-  }
 
   return {
     keyValueStore: createKeyValueStore(database),
     clipFileStore,
     clipStorage: {
-      getFreeBytes: quotaMonitor.getFreeBytes,
+      getFreeBytes: createQuotaMonitor(database).getFreeBytes,
       getUsedBytes: clipFileStore.getUsedBytes,
       deleteClip: clipFileStore.deleteClip,
       listDirectories: clipFileStore.listDirectories,

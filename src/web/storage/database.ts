@@ -16,7 +16,8 @@ interface DatabaseSchema extends DBSchema {
   chunks: { key: [directoryName: string, fileName: string, chunkIndex: number]; value: Blob };
   /** The bytes in each clip directory, so that the total never requires reading `chunks`. */
   directorySizes: { key: string; value: number };
-  quotaProbes: { key: number; value: Blob };
+  /** Occupies quota on purpose; see `createQuotaMonitor`. */
+  padding: { key: number; value: Blob };
 }
 
 export type WriteTransaction = IDBPTransaction<
@@ -32,9 +33,11 @@ export interface Database {
     storeNames: StoreNames<DatabaseSchema>[],
     write: (transaction: WriteTransaction) => Promise<unknown>,
   ): Promise<void>;
+  subscribeToQuotaErrors(listener: () => void): void;
 }
 
-export function createDatabase(onQuotaExceeded: () => void): Database {
+export function createDatabase(): Database {
+  const quotaErrorListeners: (() => void)[] = [];
   let connection: Promise<IDBPDatabase<DatabaseSchema>> | null = null;
 
   /** Firefox prompts for this, so it waits until there is something to protect from eviction. */
@@ -46,7 +49,7 @@ export function createDatabase(onQuotaExceeded: () => void): Database {
         database.createObjectStore('records');
         database.createObjectStore('chunks');
         database.createObjectStore('directorySizes');
-        database.createObjectStore('quotaProbes');
+        database.createObjectStore('padding');
       },
       terminated() {
         connection = null;
@@ -60,6 +63,7 @@ export function createDatabase(onQuotaExceeded: () => void): Database {
 
   return {
     connect,
+    subscribeToQuotaErrors: (listener) => void quotaErrorListeners.push(listener),
     async runWrite(storeNames, write) {
       const transaction = (await connect()).transaction(storeNames, 'readwrite');
       try {
@@ -68,7 +72,7 @@ export function createDatabase(onQuotaExceeded: () => void): Database {
         // The pending requests of an aborted transaction report only a generic AbortError.
         const cause = transaction.error ?? error;
         if (cause instanceof DOMException && cause.name === 'QuotaExceededError') {
-          onQuotaExceeded();
+          quotaErrorListeners.forEach((listener) => listener());
         }
         throw cause;
       }
