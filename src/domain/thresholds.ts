@@ -24,17 +24,17 @@ export const MIN_AGREEMENT_RATIO = 0.75;
 export const MAX_UNKNOWN_DURATION_MS = 2_000;
 
 // Picture quality
-/** Below this `AnalyzedFrame.brightness`, sensor noise hides the eyelids. */
+/** Below this `AnalyzedFrame.brightness`, closed eyes can read as open and a lowered gaze as closed. */
 export const MIN_BRIGHTNESS = 0.15;
 /** Below this `FaceMeasurement.sizeRatio`, an open eye is under 3 pixels high in a VGA frame. */
 export const MIN_FACE_SIZE_RATIO = 0.12;
-/** How long a change of picture issue must persist before it is shown. */
-export const PICTURE_ISSUE_DEBOUNCE_MS = 1_000;
 
 // Calibration
 export const CALIBRATION_DURATION_MS = 3_000;
 /** A frame further than this from the median yaw or pitch counts as movement. */
 export const MAX_CALIBRATION_DEVIATION_DEGREES = 8;
+/** Fraction of the faces that must have known eye scores. */
+export const MIN_KNOWN_EYES_RATIO = 0.5;
 /** A lower median eye score makes the eye unknown for the session. */
 export const MIN_BASELINE_EYE_SCORE = 0.15;
 

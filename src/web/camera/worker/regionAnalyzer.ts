@@ -3,9 +3,11 @@ import type { Options } from '@mediapipe/face_mesh';
 import type { ModelRole, RegionAnalysis } from '../regionAnalysis';
 import { CROP_FACE_HEIGHTS } from '../regions';
 import type { Region } from '../regions';
-import { applyGain, getBrightness, getGain } from './exposure';
 import { getFaceRegion, measureFace, toFramePoints } from './faceGeometry';
 import { loadFaceMeshModel } from './faceMeshModel';
+import { ImageEnhancer } from './imageEnhancer';
+import { areEyesReadable, getImageQuality, type ImageQuality } from './imageQuality';
+import { getImageStatistics } from './imageStatistics';
 
 export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<RegionAnalysis>;
 
@@ -13,8 +15,9 @@ export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<Regi
 const INPUT_SIZE_PIXELS = 256;
 /** Side of the square that holds only skin and features, in face heights. */
 const INNER_FACE_RATIO = 0.6;
+const UNKNOWN_EYES = { leftEyeOpen: undefined, rightEyeOpen: undefined };
 
-/** `meteredSize` is the side of the central area that sets the gain, as a fraction of the input. */
+/** `meteredSize` is the side of the central area that is measured, as a fraction of the input. */
 const ROLE_SETTINGS: Record<ModelRole, { options: Options; meteredSize: number }> = {
   tracker: {
     options: { maxNumFaces: 1, refineLandmarks: true },
@@ -29,6 +32,8 @@ export async function loadRegionAnalyzer(role: ModelRole): Promise<RegionAnalyze
   const canvas = new OffscreenCanvas(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
   const context = canvas.getContext('2d', { willReadFrequently: true })!;
   const input = context.createImageData(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
+  const enhancer = new ImageEnhancer(role === 'tracker');
+  let quality: ImageQuality = 'clear';
   // The first inference builds the graph and compiles the shaders.
   await findLandmarks(input);
 
@@ -48,18 +53,24 @@ export async function loadRegionAnalyzer(role: ModelRole): Promise<RegionAnalyze
   return async (frame, region) => {
     const frameSize = { width: frame.displayWidth, height: frame.displayHeight };
     const image = readRegion(frame, region);
-    const brightness = getBrightness(image, { centerX: 0.5, centerY: 0.5, size: meteredSize });
-    applyGain(image, input, getGain(brightness));
+    const statistics = getImageStatistics(image, { centerX: 0.5, centerY: 0.5, size: meteredSize });
+    quality = getImageQuality(statistics, quality);
+    input.data.set(image.data);
+    enhancer.enhanceImage(input, statistics.brightness, quality);
 
     const faces = (await findLandmarks(input)).map((landmarks) => {
       const area = getFaceRegion(landmarks);
+      const innerArea = { ...area, size: area.size * INNER_FACE_RATIO };
       const points = toFramePoints(landmarks, region);
       return {
         region: getFaceRegion(points),
-        measurement: measureFace(points, frameSize),
-        brightness: getBrightness(image, { ...area, size: area.size * INNER_FACE_RATIO }),
+        measurement: {
+          ...measureFace(points, frameSize),
+          ...(!areEyesReadable(quality) && UNKNOWN_EYES),
+        },
+        brightness: getImageStatistics(image, innerArea).brightness,
       };
     });
-    return { faces, brightness };
+    return { faces, brightness: statistics.brightness };
   };
 }
