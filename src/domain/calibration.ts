@@ -8,6 +8,7 @@ import {
   MAX_CALIBRATION_DEVIATION_DEGREES,
   MIN_AGREEMENT_RATIO,
   MIN_BASELINE_EYE_SCORE,
+  MIN_KNOWN_EYES_RATIO,
 } from './thresholds';
 
 export type CalibrationFailure = 'face_missing' | 'too_dark' | 'movement' | 'camera_unavailable';
@@ -43,9 +44,10 @@ export function computeCalibration(frames: AnalyzedFrame[]): CalibrationResult {
   }
 
   const eyeScores = frames.flatMap((frame) => getEyeScores(frame) ?? []);
+  const areScoresKnown = eyeScores.length > faces.length * MIN_KNOWN_EYES_RATIO;
   const getEyeBaseline = (eye: keyof EyeScores) => {
     const score = medianBy(eyeScores, (scores) => scores[eye]);
-    return eyeScores.length * 2 > faces.length && score >= MIN_BASELINE_EYE_SCORE ? score : null;
+    return areScoresKnown && score >= MIN_BASELINE_EYE_SCORE ? score : null;
   };
   const leftEyeOpen = getEyeBaseline('left');
   const rightEyeOpen = getEyeBaseline('right');

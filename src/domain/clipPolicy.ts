@@ -1,6 +1,6 @@
 import type { Conditions } from './detection';
 import { CLIP_REASONS, type ClipReason } from './records';
-import { CLIP_POST_ROLL_MS, MAX_CLIP_DURATION_MS } from './thresholds';
+import { CLIP_POST_ROLL_MS, MAX_CLIP_DURATION_MS, MIN_FREE_BYTES } from './thresholds';
 
 /** Times are on the monotonic clock. */
 export interface OpenClip {
@@ -10,6 +10,10 @@ export interface OpenClip {
   activeReasons: readonly ClipReason[];
   /** End of the post-roll of the triggers that have cleared. */
   postRollEndMs: number;
+}
+
+export function isFreeSpaceLow(freeBytes: number | null): boolean {
+  return freeBytes !== null && freeBytes < MIN_FREE_BYTES;
 }
 
 export function getClipDeadlineMs(clip: OpenClip): number {

@@ -14,6 +14,8 @@ import { EYE_CLOSED_RATIO, POSTURE_CHANGE_DEGREES, TRIGGER_DURATION_MS } from '.
 export type Conditions = Record<ClipReason, Condition>;
 export type UnfocusedCause = Exclude<ClipReason, 'face_absent'>;
 
+type FaceEvidence = Record<'eyes' | 'posture', Evidence>;
+
 export interface Detection {
   conditions: Conditions;
   status: FocusStatus;
@@ -37,20 +39,18 @@ export function updateDetection(
   baseline: Baseline,
   nowMs: number,
 ): Detection {
-  const postureEvidence = getPostureEvidence(frame, baseline);
-  const isPoseShifted = postureEvidence === 'agreeing';
-  let eyesEvidence = getEyesEvidence(frame, baseline);
-  const issue = getSessionPictureIssue(frame, eyesEvidence, isPoseShifted);
-  if (isPoseShifted && eyesEvidence !== 'contrary') {
-    // Looking down lowers the lids, so a shifted pose continues the condition but never starts it.
-    eyesEvidence = previous.conditions.eyes_closed.isActive ? 'agreeing' : 'contrary';
-  }
+  const measuredEvidence = {
+    eyes: getEyesEvidence(frame, baseline),
+    posture: getPostureEvidence(frame, baseline),
+  };
+  const issue = getSessionPictureIssue(frame, measuredEvidence);
+  const { eyes, posture } = combineEvidence(measuredEvidence, previous.conditions);
 
   const applyEvidence = (reason: ClipReason, evidence: Evidence) =>
     updateCondition(previous.conditions[reason], evidence, nowMs, TRIGGER_DURATION_MS[reason]);
   const conditions = {
-    eyes_closed: applyEvidence('eyes_closed', eyesEvidence),
-    posture_change: applyEvidence('posture_change', postureEvidence),
+    eyes_closed: applyEvidence('eyes_closed', eyes),
+    posture_change: applyEvidence('posture_change', posture),
     face_absent: applyEvidence('face_absent', frame.face ? 'contrary' : 'agreeing'),
   };
   return {
@@ -86,10 +86,27 @@ function getEyesEvidence(frame: AnalyzedFrame, { leftEyeOpen, rightEyeOpen }: Ba
 /** Unknown eyes are no picture issue while the head is turned away: the posture rule applies. */
 function getSessionPictureIssue(
   frame: AnalyzedFrame,
-  eyesEvidence: Evidence,
-  isPoseShifted: boolean,
+  { eyes, posture }: FaceEvidence,
 ): PictureIssue | null {
   const issue =
-    getPictureIssue(frame) ?? (frame.face && eyesEvidence === 'unknown' ? 'eyes_unreadable' : null);
-  return issue === 'eyes_unreadable' && isPoseShifted ? null : issue;
+    getPictureIssue(frame) ?? (frame.face && eyes === 'unknown' ? 'eyes_unreadable' : null);
+  return issue === 'eyes_unreadable' && posture === 'agreeing' ? null : issue;
+}
+
+/** Applies the rules by which the pose and the eyes affect each other's condition. */
+function combineEvidence(
+  { eyes, posture }: FaceEvidence,
+  { eyes_closed: eyesCondition, posture_change: postureCondition }: Conditions,
+): FaceEvidence {
+  if (posture === 'agreeing') {
+    // Looking down lowers the lids, so a shifted pose never starts the eyes condition.
+    if (!eyesCondition.isActive) return { eyes: 'contrary', posture };
+    // A sleeper whose head drops stays unfocused until the posture condition takes over.
+    if (eyes === 'unknown' && !postureCondition.isActive) return { eyes: 'agreeing', posture };
+  }
+  // A head that nods across the threshold with closed eyes would otherwise reset both timers.
+  const hasPostureTimerStarted = postureCondition.isActive || postureCondition.samples.length > 0;
+  return eyes === 'agreeing' && posture === 'contrary' && hasPostureTimerStarted
+    ? { eyes, posture: 'agreeing' }
+    : { eyes, posture };
 }

@@ -1,5 +1,11 @@
 import type { AnalyzedFrame, PictureIssue } from './frame';
-import { MIN_BRIGHTNESS, MIN_FACE_SIZE_RATIO, PICTURE_ISSUE_DEBOUNCE_MS } from './thresholds';
+import {
+  MAX_DISAGREEING_FRAME_COUNT,
+  MIN_AGREEMENT_RATIO,
+  MIN_BRIGHTNESS,
+  MIN_FACE_SIZE_RATIO,
+  TRIGGER_DURATION_MS,
+} from './thresholds';
 
 export interface EyeScores {
   left: number;
@@ -29,19 +35,26 @@ export function getPictureIssue(frame: AnalyzedFrame): PictureIssue | null {
 export interface DebouncedIssue {
   /** The issue to show. */
   stable: PictureIssue | null;
-  /** Time of the first frame of the current run of frames that differ from `stable`. */
-  changedAtMs: number | null;
+  samples: readonly { timeMs: number; issue: PictureIssue | null }[];
 }
 
-export const NO_ISSUE: DebouncedIssue = { stable: null, changedAtMs: null };
+export const NO_ISSUE: DebouncedIssue = { stable: null, samples: [] };
 
+/**
+ * Shows an issue as soon as poor frames are frequent enough to keep the eyes trigger from firing,
+ * and until they are no more than the conditions tolerate.
+ */
 export function debounceIssue(
   previous: DebouncedIssue,
   issue: PictureIssue | null,
   nowMs: number,
 ): DebouncedIssue {
-  const changedAtMs = previous.changedAtMs ?? nowMs;
-  return issue === previous.stable || nowMs - changedAtMs >= PICTURE_ISSUE_DEBOUNCE_MS
-    ? { stable: issue, changedAtMs: null }
-    : { stable: previous.stable, changedAtMs };
+  const samples = [...previous.samples, { timeMs: nowMs, issue }].filter(
+    ({ timeMs }) => nowMs - timeMs < TRIGGER_DURATION_MS.eyes_closed,
+  );
+  const issues = samples.map((sample) => sample.issue).filter(Boolean);
+  const isFrequent = issues.length > samples.length * (1 - MIN_AGREEMENT_RATIO);
+  if (issues.length <= MAX_DISAGREEING_FRAME_COUNT) return { stable: null, samples };
+  if (issues.includes(previous.stable)) return { stable: previous.stable, samples };
+  return { stable: isFrequent ? (issues.at(-1) ?? null) : null, samples };
 }

@@ -1,8 +1,14 @@
-import { getClipDeadlineMs, isClipExpired, updateClip, type OpenClip } from './clipPolicy';
+import {
+  getClipDeadlineMs,
+  isClipExpired,
+  isFreeSpaceLow,
+  updateClip,
+  type OpenClip,
+} from './clipPolicy';
 import { INITIAL_DETECTION, updateDetection, type Detection } from './detection';
 import type { AnalyzedFrame } from './frame';
 import type { Baseline, CameraFacing, ClipReason, Totals } from './records';
-import { MAX_FRAME_GAP_MS, MIN_FREE_BYTES, SAVE_INTERVAL_MS } from './thresholds';
+import { MAX_FRAME_GAP_MS, SAVE_INTERVAL_MS } from './thresholds';
 import { addToTimeline, EMPTY_TIMELINE, type Timeline } from './timeline';
 import { addToBucket, EMPTY_BUCKETS } from './totals';
 
@@ -144,7 +150,7 @@ function applyEvent(state: SessionState, event: SessionEvent, nowMs: number): Se
     case 'frame': {
       if (state.phase !== 'running') return state;
       const detection = updateDetection(state.detection, event.frame, state.baseline, nowMs);
-      const isStorageLow = event.freeBytes !== null && event.freeBytes < MIN_FREE_BYTES;
+      const isStorageLow = isFreeSpaceLow(event.freeBytes);
       const clip = isStorageLow
         ? null
         : updateClip(state.clip, state.detection.conditions, detection.conditions, nowMs);

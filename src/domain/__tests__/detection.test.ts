@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   ABSENT,
   BASELINE,
@@ -8,6 +10,7 @@ import {
   TURNED_AWAY,
 } from '../../../test/frames';
 import { calibrateOn, SessionScript } from '../../../test/sessionScript';
+import { getUnfocusedCause } from '../detection';
 
 describe.each([200, 500])('with a frame every %i ms', (frameIntervalMs) => {
   const startScript = () =>
@@ -94,6 +97,26 @@ describe.each([200, 500])('with a frame every %i ms', (frameIntervalMs) => {
       });
     },
   );
+
+  it.each([3_000, 4_000, 6_000])(
+    'fires on a head that nods every %i ms with closed eyes',
+    (periodMs) => {
+      const frameCount = periodMs / frameIntervalMs;
+      const frames = Array.from({ length: frameCount }, (_, index) =>
+        buildEyesFrame(0.02, 20 + 15 * Math.sin((2 * Math.PI * index) / frameCount)),
+      );
+      const script = startScript().playFrames(frames, 50_000).finishSession();
+      expect(script.clips).toHaveLength(1);
+      expect(script.state.totals.unfocusedMs).toBeGreaterThanOrEqual(44_000);
+    },
+  );
+
+  it('names the posture as the cause once it holds and the eyes are unknown', () => {
+    const script = startScript()
+      .playFrames(EYES_CLOSED, 4_000)
+      .playFrames(buildEyesFrame(undefined, 40), 9_000);
+    expect(getUnfocusedCause(script.state.detection.conditions)).toBe('posture_change');
+  });
 
   it('stays unmeasurable through spurious detections in an empty room', () => {
     const script = startScript()
@@ -185,10 +208,29 @@ describe('a poor picture', () => {
   });
 
   it('reports nothing for single poor frames, or for unknown eyes on a turned head', () => {
-    const script = new SessionScript().playFrames([READING, buildEyesFrame(undefined)], 4_000);
+    const script = new SessionScript().playFrames(
+      [...Array(5).fill(READING), buildEyesFrame(undefined)],
+      6_000,
+    );
     expect(script.state.detection.pictureIssue.stable).toBeNull();
     script.playFrames(buildEyesFrame(undefined, 40), 4_000);
     expect(script.state.detection.pictureIssue.stable).toBeNull();
+  });
+
+  it('gives a clip or names the cause for any share of poor frames in a closure', () => {
+    const property = fc.property(
+      fc.array(fc.nat(9), { minLength: 30, maxLength: 30 }),
+      fc.nat(10),
+      (values, poorBelow) => {
+        const script = new SessionScript().playFrames(READING, 3_000);
+        const shownIssues = values.map((value) => {
+          script.playFrames(value < poorBelow ? buildEyesFrame(undefined) : EYES_CLOSED, 1);
+          return script.state.detection.pictureIssue.stable;
+        });
+        return script.clips.length > 0 || shownIssues.includes('eyes_unreadable');
+      },
+    );
+    fc.assert(property, { seed: 3, numRuns: 500 });
   });
 
   it('keeps the other two triggers when the eyes were not calibrated', () => {
