@@ -26,7 +26,7 @@ export function createCalibrationService(clock: Clock, camera: CameraManager): C
     return fraction < 1 ? { phase: 'sampling', fraction } : computeCalibration(sampledFrames);
   }
 
-  function onFrame(frame: AnalyzedFrame): void {
+  function handleFrame(frame: AnalyzedFrame): void {
     const nowMs = clock.getMonotonicMs();
     pictureIssue = debounceIssue(pictureIssue, getPictureIssue(frame), nowMs);
     store.setState({
@@ -36,7 +36,7 @@ export function createCalibrationService(clock: Clock, camera: CameraManager): C
     });
   }
 
-  function onFailure(): void {
+  function handleFailure(): void {
     pictureIssue = NO_ISSUE;
     store.setState({
       isFaceVisible: false,
@@ -54,7 +54,7 @@ export function createCalibrationService(clock: Clock, camera: CameraManager): C
     store,
     openCamera(facing) {
       resetCalibration();
-      return camera.acquireCamera({ facing, onFrame, onFailure });
+      return camera.acquireCamera({ facing, onFrame: handleFrame, onFailure: handleFailure });
     },
     startCalibration() {
       if (isSampling()) return;

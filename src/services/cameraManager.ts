@@ -7,6 +7,10 @@ import { createCameraStore, isCameraFailure } from '../stores/cameraStore';
 import type { CameraService } from './appServices';
 import { createErrorLogger } from './errorLogger';
 
+/** Allows for the download of the browser's face model. */
+const START_TIMEOUT_MS = 30_000;
+/** Exceeds a frame gap, so that the session counts the whole interval as unmeasurable. */
+const NEXT_FRAME_TIMEOUT_MS = MAX_FRAME_GAP_MS + 100;
 const FIRST_FRAME_TIMEOUT_MS = 8_000;
 /** A refused permission is retried only by the user, or when the app becomes active. */
 const RETRY_DELAY_MS: Record<CameraFailure, number | null> = {
@@ -43,15 +47,14 @@ export function createCameraManager({ faceAnalyzer, lifecycle }: AppPlatform): C
     isRetryScheduled = false;
   }
 
-  function expectFrame(timeoutMs: number): void {
+  function startFrameTimeout(timeoutMs: number): void {
     cancelTimer();
     timer = setTimeout(() => handleFailure('unavailable'), timeoutMs);
   }
 
   function handleFrame(frame: AnalyzedFrame): void {
     latestFrame = frame;
-    // The margin makes the session see a gap, so that the whole interval counts as unmeasurable.
-    expectFrame(MAX_FRAME_GAP_MS + 100);
+    startFrameTimeout(NEXT_FRAME_TIMEOUT_MS);
     if (store.getState().status !== 'running') store.setState({ status: 'running' });
     for (const lease of leases) lease.onFrame?.(frame);
   }
@@ -84,8 +87,11 @@ export function createCameraManager({ faceAnalyzer, lifecycle }: AppPlatform): C
 
     try {
       if (canPrompt) await faceAnalyzer.requestPermission();
-      if (currentAttempt === attempt) await faceAnalyzer.start(facing, listener);
-      if (currentAttempt === attempt && !attempt.hasReported) expectFrame(FIRST_FRAME_TIMEOUT_MS);
+      if (currentAttempt !== attempt) return;
+      startFrameTimeout(START_TIMEOUT_MS);
+      await faceAnalyzer.start(facing, listener);
+      if (currentAttempt === attempt && !attempt.hasReported)
+        startFrameTimeout(FIRST_FRAME_TIMEOUT_MS);
     } catch (error) {
       createErrorLogger(`faceAnalyzer.start(${facing})`)(error);
       listener.onFailure('unavailable');

@@ -52,9 +52,12 @@ export function createClipWriter(
   }
 
   async function recordClip(clip: PendingClip, stopSignal: AbortSignal): Promise<void> {
-    if (stopSignal.aborted) return;
+    if (stopSignal.aborted) return listener.onFailed();
     await applyTimeout(listener.onPending(clip));
-    if (stopSignal.aborted) return listener.onFileClosed(clip, null);
+    if (stopSignal.aborted) {
+      listener.onFileClosed(clip, null);
+      return listener.onFailed();
+    }
 
     const recording = clipRecorder.start(clip.filePath, MAX_CLIP_DURATION_MS);
     const fileClosed = waitForFile(clip, recording);

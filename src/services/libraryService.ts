@@ -1,24 +1,26 @@
 import { chunk, partition } from 'es-toolkit/array';
 
+import { isFreeSpaceLow } from '../domain/clipPolicy';
 import { isSessionActive, type Session } from '../domain/records';
 import { getLocalDay, sumFocusedMs } from '../domain/timeline';
 import type { AppPlatform } from '../ports/platform';
 import type { SessionStore } from '../stores/sessionStore';
 import type { LibraryService, SessionPage } from './appServices';
 import type { Persistence } from './persistence';
+import { WRITE_CHECK_KEY } from './storageKeys';
 
 const TODAY_PAGE_SIZE = 8;
 /** Sessions per step of "Delete all clips". */
 const DELETION_BATCH_SIZE = 20;
 
 export function createLibraryService(
-  { clipStorage, clock }: AppPlatform,
+  { clipStorage, clock, keyValueStore }: AppPlatform,
   { sessionRepository, clipRepository, recovery, revisionStore, incrementRevision }: Persistence,
   sessionStore: SessionStore,
 ): LibraryService {
   /** Includes a session of another browser tab, and ours even if no save has succeeded. */
   async function listActiveSessionIds(): Promise<string[]> {
-    await recovery.waitUntilIdle();
+    await recovery.recoverSessions();
     const sessions = await sessionRepository.readSessions(
       await sessionRepository.listRecoveryIds(),
     );
@@ -28,6 +30,18 @@ export function createLibraryService(
       ...(liveSession ? [liveSession] : []),
     ];
     return activeSessions.map(({ id }) => id);
+  }
+
+  /**
+   * Files are deleted before their records, so a store that rejects writes must fail the deletion
+   * while nothing is lost yet. On a full disk the check is skipped: deleting is the only remedy.
+   */
+  async function runDeletion(deleteRecords: () => Promise<void>): Promise<void> {
+    if (!isFreeSpaceLow(clipStorage.getFreeBytes())) {
+      await keyValueStore.setMany([[WRITE_CHECK_KEY, '1']]);
+      await keyValueStore.removeMany([WRITE_CHECK_KEY]);
+    }
+    await deleteRecords().finally(incrementRevision);
   }
 
   async function deleteSession(sessionId: string): Promise<void> {
@@ -85,23 +99,25 @@ export function createLibraryService(
 
     async getTodayFocusedMs() {
       const today = getLocalDay(clock.getEpochMs());
+      const isBeforeToday = (isoTime: string | null) =>
+        isoTime !== null && Date.parse(isoTime) < today.startEpochMs;
       let focusedMs = 0;
       let page: SessionPage | undefined;
       do {
         page = await listSessions(TODAY_PAGE_SIZE, page?.nextCursor);
         for (const session of page.sessions) {
+          if (isBeforeToday(session.startedAt) && isBeforeToday(session.endedAt)) continue;
           focusedMs += sumFocusedMs(await sessionRepository.readTimeline(session), today);
-          // Sessions do not overlap, so only the last one that started before today can reach it.
-          if (Date.parse(session.startedAt) < today.startEpochMs) return focusedMs;
         }
-      } while (page.nextCursor);
+        // Sessions do not overlap, so only the last one that started before today can reach it.
+      } while (page.nextCursor && !page.sessions.some(({ startedAt }) => isBeforeToday(startedAt)));
       return focusedMs;
     },
 
     getUsedBytes: () => clipStorage.getUsedBytes(),
     openClip: (clip) => clipStorage.openClip(clip.filePath),
-    deleteClip: (clip) => clipRepository.deleteClip(clip).finally(incrementRevision),
-    deleteSession: (sessionId) => deleteSession(sessionId).finally(incrementRevision),
-    deleteAllClips: (onProgress) => deleteAllClips(onProgress).finally(incrementRevision),
+    deleteClip: (clip) => runDeletion(() => clipRepository.deleteClip(clip)),
+    deleteSession: (sessionId) => runDeletion(() => deleteSession(sessionId)),
+    deleteAllClips: (onProgress) => runDeletion(() => deleteAllClips(onProgress)),
   };
 }

@@ -1,7 +1,12 @@
+import pTimeout from 'p-timeout';
+
 import type { AppPlatform } from '../ports/platform';
 import type { ClipRepository } from './clipRepository';
 import { createErrorLogger } from './errorLogger';
 import type { SessionRepository } from './sessionRepository';
+
+/** Reads and Begin wait for recovery, so a damaged file must not be able to block it. */
+const PROBE_TIMEOUT_MS = 8_000;
 
 export interface Recovery {
   /** Repairs what a killed app instance left behind. Never rejects; a failed step is repeated by the next call. */
@@ -25,7 +30,10 @@ export function createRecovery(
     if (session && session.status !== 'finished') await sessionRepository.markInterrupted(session);
     const results = await Promise.allSettled(
       (await clipRepository.listPendingClips(sessionId)).map(async (clip) =>
-        clipRepository.finalizeClip(clip, await clipStorage.probeClip(clip.filePath)),
+        clipRepository.finalizeClip(
+          clip,
+          await pTimeout(clipStorage.probeClip(clip.filePath), { milliseconds: PROBE_TIMEOUT_MS }),
+        ),
       ),
     );
     const rejection = results.find((result) => result.status === 'rejected');

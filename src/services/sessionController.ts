@@ -17,7 +17,7 @@ export function createSessionController(dependencies: SessionDependencies): Sess
 
   async function beginSession(camera: CameraFacing, baseline: Baseline): Promise<BeginResult> {
     if (runner) return 'already_running';
-    await recovery.waitUntilIdle();
+    await recovery.recoverSessions();
     const releaseLock = await sessionLock.tryAcquire();
     if (!releaseLock) return 'running_elsewhere';
 
@@ -45,7 +45,7 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     }
     // Without its Activity, the Android camera cannot run.
     runner.dispatch({ type: event === 'destroyed' ? 'pause' : 'tick' });
-    if (event === 'background') runner?.saveSession();
+    if (event === 'background') runner.saveSession();
   });
 
   return {

@@ -144,8 +144,7 @@ export function createSessionRunner(
 
   function publishState(): void {
     if (isClosed) return;
-    const saveStatus = saver.getStatus();
-    if (isRecorderDrained && saveStatus === 'saved') {
+    if (isRecorderDrained && saver.isComplete()) {
       isClosed = true;
       clearTimeout(tickTimer);
       listener.onClosed(id);
@@ -162,7 +161,7 @@ export function createSessionRunner(
       totals: state.totals,
       isRecording: hasRecordingStarted && state.clip !== null,
       isStorageLow: state.isStorageLow,
-      hasSaveFailed: saveStatus === 'failed',
+      hasSaveFailed: saver.hasFailedWrite(),
       hasRecordingFailed,
     });
   }

@@ -1,7 +1,6 @@
 import pTimeout from 'p-timeout';
 
 import type { PendingClip, Session } from '../domain/records';
-import { SAVE_INTERVAL_MS } from '../domain/thresholds';
 import { listTimelineEntries, type Timeline } from '../domain/timeline';
 import type { ClipFileInfo } from '../ports/storage';
 import { createErrorLogger } from './errorLogger';
@@ -13,18 +12,23 @@ export interface SessionSaver {
   savePendingClip(clip: PendingClip): Promise<void>;
   finalizeClip(clip: PendingClip, fileInfo: ClipFileInfo | null): void;
   retryFailedWrites(): void;
-  /** `failed` lasts from a failed write until its retry succeeds. */
-  getStatus(): 'saved' | 'saving' | 'failed';
+  /** True from a failed write until its retry succeeds. */
+  hasFailedWrite(): boolean;
+  /** True when the session is saved and each clip is saved or left to launch recovery. */
+  isComplete(): boolean;
 }
 
 interface Write {
   execute(): Promise<void>;
-  hasFailed: boolean;
+  failureCount: number;
   /** The attempt in flight. Never rejects. */
   attempt: Promise<void> | null;
 }
 
 const SESSION_WRITE_KEY = 'session';
+const WRITE_TIMEOUT_MS = 10_000;
+/** After this many failures a clip write no longer delays Finish; its record stays pending. */
+const MAX_CLIP_FAILURE_COUNT = 3;
 
 /** Holds each write of one session until it succeeds or a newer one replaces it. */
 export function createSessionSaver(
@@ -36,15 +40,15 @@ export function createSessionSaver(
   let storedEntryCount = 0;
 
   function attemptWrite(key: string, write: Write): void {
-    write.attempt = pTimeout(write.execute(), { milliseconds: SAVE_INTERVAL_MS })
+    write.attempt = pTimeout(write.execute(), { milliseconds: WRITE_TIMEOUT_MS })
       .then(
         () => {
           if (unsavedWrites.get(key) === write) unsavedWrites.delete(key);
         },
         (error: unknown) => {
           const latestWrite = unsavedWrites.get(key) ?? write;
-          if (!latestWrite.hasFailed) createErrorLogger(`Write of "${key}"`)(error);
-          latestWrite.hasFailed = true;
+          if (latestWrite.failureCount === 0) createErrorLogger(`Write of "${key}"`)(error);
+          latestWrite.failureCount += 1;
           write.attempt = null;
         },
       )
@@ -52,7 +56,8 @@ export function createSessionSaver(
   }
 
   function submitWrite(key: string, execute: Write['execute']): void {
-    const write = { execute, hasFailed: unsavedWrites.get(key)?.hasFailed ?? false, attempt: null };
+    const failureCount = unsavedWrites.get(key)?.failureCount ?? 0;
+    const write = { execute, failureCount, attempt: null };
     unsavedWrites.set(key, write);
     attemptWrite(key, write);
   }
@@ -88,9 +93,12 @@ export function createSessionSaver(
       }
     },
 
-    getStatus() {
-      if (unsavedWrites.size === 0) return 'saved';
-      return [...unsavedWrites.values()].some((write) => write.hasFailed) ? 'failed' : 'saving';
-    },
+    hasFailedWrite: () => [...unsavedWrites.values()].some((write) => write.failureCount > 0),
+
+    isComplete: () =>
+      !unsavedWrites.has(SESSION_WRITE_KEY) &&
+      [...unsavedWrites.values()].every(
+        ({ attempt, failureCount }) => !attempt && failureCount >= MAX_CLIP_FAILURE_COUNT,
+      ),
   };
 }

@@ -1,6 +1,8 @@
 import type { KeyValueStore } from '../ports/storage';
 
 export const SETTINGS_KEY = 'settings';
+/** Exists only for a moment, before a deletion. */
+export const WRITE_CHECK_KEY = 'write-check';
 
 /** `recovery` marks a session that launch recovery has not checked; its value is unused. */
 type KeyKind = 'session' | 'timeline' | 'clips' | 'recovery';

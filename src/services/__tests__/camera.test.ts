@@ -103,3 +103,13 @@ it('fails calibration when the frames stop', async () => {
     progress: { phase: 'failed', failure: 'camera_unavailable' },
   });
 });
+
+it('reports and retries a start that never settles', async () => {
+  const platform = createFakePlatform();
+  jest.spyOn(platform.faceAnalyzer, 'start').mockReturnValueOnce(new Promise(() => {}));
+  const { camera } = await openSetup(platform);
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(camera.store.getState().status).toBe('unavailable');
+  await jest.advanceTimersByTimeAsync(3_000);
+  expect(camera.store.getState().status).toBe('running');
+});

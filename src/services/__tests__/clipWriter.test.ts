@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit/promise';
+
 import {
   beginTestSession,
   installFakeTimers,
@@ -102,4 +104,29 @@ it('disk fills: keeps the open clip, starts no other and keeps timing', async ()
     session: { totalMs: 15_000 },
     clips: [{ offsetMs: 3_200, durationMs: 2_000 }],
   });
+});
+
+it('reports a clip that ended before a slow store had written its pending record', async () => {
+  const { platform, playCamera, getLiveSession } = await beginTestSession();
+  jest
+    .spyOn(platform.keyValueStore, 'getMany')
+    .mockImplementationOnce(() => delay(4_000).then(() => [null]));
+  await playCamera(EYES_CLOSED, 4_000);
+  await playCamera(READING, 4_000);
+  expect([platform.clipRecorder.recordings, getLiveSession()?.hasRecordingFailed]).toEqual([
+    [],
+    true,
+  ]);
+});
+
+it('finishes the session when a clip write keeps failing', async () => {
+  const { platform, playCamera, finishSession, getLiveSession } = await triggerClip({
+    failureDelayMs: 1_000,
+    isPartialFilePlayable: false,
+  });
+  platform.clipStorage.rejectsDeletes = true;
+  await playCamera(READING, 1_000);
+  await finishSession();
+  await jest.advanceTimersByTimeAsync(3_000);
+  expect([getLiveSession(), jest.getTimerCount()]).toEqual([null, 0]);
 });

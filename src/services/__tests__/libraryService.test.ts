@@ -46,13 +46,37 @@ it('deletes one clip, or every file listed or not, without changing any total', 
   expect((await library.listSessions(5)).sessions).toEqual([newer.session, older.session]);
 });
 
-it('keeps every record when files cannot be deleted', async () => {
-  const { platform, library, newer } = await launchWithTwoSessions();
-  platform.clipStorage.rejectsDeletes = true;
-  await expect(library.deleteClip(newer.clips[0]!)).rejects.toThrow('rejectsDeletes');
-  await expect(library.deleteSession(newer.session.id)).rejects.toThrow('rejectsDeletes');
-  await expect(library.deleteAllClips(() => {})).rejects.toThrow('rejectsDeletes');
-  expect(await library.getSessionDetail(newer.session.id)).toMatchObject(newer);
+it.each(['rejectsDeletes', 'rejectsWrites'])(
+  'loses nothing when deletion fails with %s',
+  async (fault) => {
+    const { platform, library, newer } = await launchWithTwoSessions();
+    platform.clipStorage.rejectsDeletes = fault === 'rejectsDeletes';
+    platform.keyValueStore.rejectsWrites = fault === 'rejectsWrites';
+    await expect(library.deleteClip(newer.clips[0]!)).rejects.toThrow(fault);
+    await expect(library.deleteSession(newer.session.id)).rejects.toThrow(fault);
+    await expect(library.deleteAllClips(() => {})).rejects.toThrow(fault);
+    expect(await library.getSessionDetail(newer.session.id)).toMatchObject(newer);
+    expect(platform.clipStorage.files.size).toBe(5);
+  },
+);
+
+it('deletes clips on a disk that is too full for any write', async () => {
+  const { platform, library } = await launchWithTwoSessions();
+  platform.clipStorage.freeBytes = 0;
+  jest.spyOn(platform.keyValueStore, 'setMany').mockRejectedValue(new Error('Disk is full.'));
+  await library.deleteAllClips(() => {});
+  expect(platform.clipStorage.files.size).toBe(0);
+});
+
+it('counts the time after a wall clock that was days behind is corrected', async () => {
+  const platform = createFakePlatform();
+  await storeSession(platform, { startedAt: '2027-02-27T09:00:00Z' });
+  platform.clock.wallClockOffsetMs = -3 * 86_400_000;
+  const { app, playCamera, finishSession } = await beginTestSession(platform);
+  platform.clock.wallClockOffsetMs = 0;
+  await playCamera(READING, 20_000);
+  await finishSession();
+  expect(await app.library.getTodayFocusedMs()).toBe(20_000);
 });
 
 it('protects the running session and its open clip', async () => {

@@ -101,3 +101,30 @@ it('opens a session whose timeline and clip records are unreadable', async () =>
   expect(await library.getSessionDetail(session.id)).toMatchObject({ session, clips: [] });
   expect(await library.getTodayFocusedMs()).toBe(session.focusedMs);
 });
+
+it('opens and keeps the clip pending when probeClip never settles', async () => {
+  const { platform, playCamera } = await beginTestSession();
+  await playCamera(EYES_CLOSED, 5_000);
+  jest.spyOn(platform.clipStorage, 'probeClip').mockReturnValueOnce(new Promise(() => {}));
+  const app = await killAndRelaunch(platform);
+  await jest.advanceTimersByTimeAsync(8_000);
+  expect(await readNewestDetail(app)).toMatchObject({
+    session: { status: 'interrupted' },
+    clips: [],
+  });
+  expect((await readNewestDetail(await killAndRelaunch(platform))).clips).toHaveLength(1);
+});
+
+it('deletes the session of a tab that was closed while this one stayed in view', async () => {
+  const platform = createFakePlatform();
+  const { session } = await storeSession(platform, {
+    startedAt: '2027-03-01T08:00:00Z',
+    status: 'running',
+  });
+  platform.sessionLock.isHeld = true;
+  const { library } = await launchApp(platform);
+  await expect(library.deleteSession(session.id)).rejects.toThrow('cannot be deleted');
+  platform.sessionLock.isHeld = false;
+  await library.deleteSession(session.id);
+  expect(platform.keyValueStore.values.size).toBe(0);
+});
