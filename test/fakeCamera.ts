@@ -63,6 +63,7 @@ export interface RecordingLogEntry {
   requestedAtMs: number;
   stopRequestedAtMs: number | null;
   closedAtMs: number | null;
+  hasPlayableFile: boolean;
 }
 
 function scheduleCallback(callback: () => void, delayMs: number) {
@@ -96,6 +97,7 @@ export class FakeClipRecorder implements ClipRecorder {
       requestedAtMs: getNowMs(),
       stopRequestedAtMs: null,
       closedAtMs: null,
+      hasPlayableFile: false,
     };
     this.recordings.push(entry);
 
@@ -107,6 +109,7 @@ export class FakeClipRecorder implements ClipRecorder {
     const writeFile = (isPlayable: boolean): ClipFileInfo => {
       const recordedMs = Math.max(1, getNowMs() - (firstFrameAtMs ?? 0));
       const fileInfo = { durationMs: isPlayable ? recordedMs : 0, sizeBytes: recordedMs * 125 };
+      entry.hasPlayableFile = isPlayable;
       this.clipStorage.files.set(filePath, fileInfo);
       return fileInfo;
     };

@@ -30,7 +30,7 @@ export class FakeClock implements Clock {
   }
 }
 
-class EventSource<T> {
+class ListenerSet<T> {
   private readonly listeners = new Set<(event: T) => void>();
 
   subscribe(listener: (event: T) => void) {
@@ -43,12 +43,12 @@ class EventSource<T> {
   }
 }
 
-export class FakeLifecycle extends EventSource<LifecycleEvent> implements AppLifecycle {}
+export class FakeLifecycle extends ListenerSet<LifecycleEvent> implements AppLifecycle {}
 
 export class FakeSessionNotifier implements SessionNotifier {
   notification: SessionNotification | null = null;
   permissionRequestCount = 0;
-  private readonly pauseEvents = new EventSource<void>();
+  private readonly pauseEvents = new ListenerSet<void>();
 
   async requestPermission() {
     this.permissionRequestCount += 1;

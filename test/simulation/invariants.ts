@@ -38,6 +38,13 @@ export function assertNoOpenRecording({ clipRecorder }: FakePlatform) {
   expect(clipRecorder.recordings.filter((entry) => entry.stopRequestedAtMs === null)).toEqual([]);
 }
 
+export function assertPlayableFilesKept({ clipRecorder, clipStorage }: FakePlatform) {
+  const lostRecordings = clipRecorder.recordings.filter(
+    ({ hasPlayableFile, filePath }) => hasPlayableFile && !clipStorage.files.has(filePath),
+  );
+  expect(lostRecordings).toEqual([]);
+}
+
 export function assertNothingRunning(app: AppServices, fakes: FakePlatform) {
   assertNoOpenRecording(fakes);
   expect({

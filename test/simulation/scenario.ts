@@ -28,13 +28,16 @@ export type Action =
   /** Kills the process at the given await on a port, and the next launch likewise. */
   | { type: 'schedule_kill'; awaitIndex: number; recoveryAwaitIndex: number };
 
-const outputName = fc.constantFrom(...(Object.keys(CAMERA_OUTPUTS) as OutputName[]), 'eyesClosed');
-const durationMs = fc.oneof(
+const arbitraryOutputName = fc.constantFrom(
+  ...(Object.keys(CAMERA_OUTPUTS) as OutputName[]),
+  'eyesClosed',
+);
+const arbitraryDurationMs = fc.oneof(
   { weight: 3, arbitrary: fc.nat(1_000) },
   { weight: 8, arbitrary: fc.integer({ min: 2_000, max: 13_000 }) },
   { weight: 1, arbitrary: fc.integer({ min: 60_000, max: 80_000 }) },
 );
-const recorderDelayMs = fc.constantFrom(0, 40, 40, 900, 4_000, 9_000, Infinity);
+const arbitraryDelayMs = fc.constantFrom(0, 40, 40, 900, 4_000, 9_000, Infinity);
 
 function defineAction<T extends Action['type']>(
   weight: number,
@@ -49,10 +52,13 @@ function defineAction<T extends Action['type']>(
   };
 }
 
-const action = fc.oneof(
-  defineAction(24, 'play', { outputName, durationMs }),
-  defineAction(2, 'stall_timers', { outputName, durationMs }),
-  defineAction(1, 'stall_process', { durationMs }),
+const arbitraryAction = fc.oneof(
+  defineAction(24, 'play', { outputName: arbitraryOutputName, durationMs: arbitraryDurationMs }),
+  defineAction(2, 'stall_timers', {
+    outputName: arbitraryOutputName,
+    durationMs: arbitraryDurationMs,
+  }),
+  defineAction(1, 'stall_process', { durationMs: arbitraryDurationMs }),
   defineAction(8, 'tap', {
     command: fc.constantFrom(
       'begin',
@@ -71,8 +77,8 @@ const action = fc.oneof(
   defineAction(1, 'set_wall_clock', { offsetMs: fc.integer({ min: -1e8, max: 1e8 }) }),
   defineAction(4, 'set_recorder', {
     behavior: fc.record({
-      startDelayMs: recorderDelayMs,
-      stopDelayMs: recorderDelayMs,
+      startDelayMs: arbitraryDelayMs,
+      stopDelayMs: arbitraryDelayMs,
       failureDelayMs: fc.constantFrom(Infinity, Infinity, Infinity, 0, 500, 6_000),
       isPartialFilePlayable: fc.boolean(),
     }),
@@ -86,4 +92,8 @@ const action = fc.oneof(
 );
 
 /** Starts with Begin. After each kill the app is relaunched and a new session begins. */
-export const arbitraryScenario = fc.array(action, { minLength: 5, maxLength: 40, size: 'max' });
+export const arbitraryScenario = fc.array(arbitraryAction, {
+  minLength: 5,
+  maxLength: 40,
+  size: 'max',
+});

@@ -35,7 +35,7 @@ export class SimulatedProcess {
     readonly fakes: FakePlatform,
     listener?: { onWriteRequested(entries: [string, string][]): void; onKilled(): void },
   ) {
-    const passAwait = async () => {
+    const checkKillPoint = async () => {
       if (!this.isKilled && this.awaitsUntilKill-- <= 0) {
         this.isKilled = true;
         listener?.onKilled();
@@ -43,8 +43,8 @@ export class SimulatedProcess {
       if (this.isKilled) await new Promise(() => {});
     };
     const runKillable = async (invoke: () => unknown) => {
-      await passAwait();
-      return Promise.resolve(this.isKilled || invoke()).finally(passAwait);
+      await checkKillPoint();
+      return Promise.resolve(this.isKilled || invoke()).finally(checkKillPoint);
     };
 
     this.platform = {
@@ -69,8 +69,8 @@ export class SimulatedProcess {
           if (this.isKilled) throw new Error(`start("${filePath}") was called after the kill.`);
           const { started, finished, stop } = fakes.clipRecorder.start(filePath);
           return {
-            started: started.finally(passAwait),
-            finished: finished.finally(passAwait),
+            started: started.finally(checkKillPoint),
+            finished: finished.finally(checkKillPoint),
             stop: () => this.isKilled || stop(),
           };
         },
