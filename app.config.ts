@@ -62,8 +62,15 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
-    // The face detector requires API level 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // The face detector requires API level 26.
+        android: { minSdkVersion: 26 },
+        // An app built with Xcode 27 aborts at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'react-native-notify-kit',
       {

@@ -147,6 +147,15 @@ describe('generated iOS project', () => {
     expect(readPlistKeys('Hotalumi.entitlements')).toEqual([]);
   });
 
+  test('adopts the scene life cycle, without which an Xcode 27 build does not launch', () => {
+    expect(project.readText('ios/Hotalumi/Info.plist')).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+    const appDelegate = project.readText('ios/Hotalumi/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
   test.each([
     'UIBackgroundModes',
     'UIFileSharingEnabled',
