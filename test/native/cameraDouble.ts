@@ -1,4 +1,4 @@
-import type { VideoOutputOptions } from 'react-native-vision-camera';
+import type { MirrorMode, VideoOutputOptions } from 'react-native-vision-camera';
 import type { Face, FaceDetectorOutputOptions } from 'react-native-vision-camera-face-detector';
 
 import type { System } from './system';
@@ -43,18 +43,32 @@ export class PreviewOutputDouble {
 class FaceOutputDouble {
   outputOrientation = 'up';
   lastIntervalIndex: number | null = null;
+  isDisposed = false;
 
-  constructor(readonly options: FaceDetectorOutputOptions) {}
+  constructor(
+    readonly options: FaceDetectorOutputOptions,
+    private readonly system: System,
+  ) {}
+
+  dispose() {
+    if (this.system.os === 'android') {
+      this.system.crashes.push('ExecutorService.close() is missing below API level 35.');
+    }
+    this.isDisposed = true;
+  }
 }
 
 interface Connection {
   input: { position: string };
-  outputs: { output: object }[];
+  outputs: { output: object; mirrorMode: MirrorMode }[];
 }
 
 class SessionDouble {
   position: string | undefined;
   outputs: object[] = [];
+  mirroredOutputs: object[] = [];
+  /** iOS detaches a removed output only when the session is deallocated, at an unknown time. */
+  readonly attachedOutputs = new Set<object>();
   isStarted = false;
   /** Android: the lifecycle is destroyed, after which `start` resolves with no effect. */
   isDestroyed = false;
@@ -78,8 +92,12 @@ class SessionDouble {
     if (this.allSessions.some((session) => session.outputs.some((it) => outputs.includes(it)))) {
       throw new Error('The output is already connected to a different Camera Session!');
     }
+    if (this.system.os === 'ios') outputs.forEach((output) => this.attachOutput(output));
     this.outputs = outputs;
     this.position = connection?.input.position;
+    this.mirroredOutputs = (connection?.outputs ?? [])
+      .filter(({ output, mirrorMode }) => this.isMirrored(output, mirrorMode))
+      .map(({ output }) => output);
     this.opensAtMs = this.system.nowMs + OPEN_DURATION_MS;
   }
 
@@ -107,6 +125,20 @@ class SessionDouble {
     return { remove: () => this.interruptionListeners.delete(listener) };
   }
 
+  private isMirrored(output: object, mirrorMode: MirrorMode): boolean {
+    if (mirrorMode !== 'auto') return mirrorMode === 'on';
+    const isMirroredByDefault =
+      this.system.os === 'android' || output instanceof PreviewOutputDouble;
+    return this.position === 'front' && isMirroredByDefault;
+  }
+
+  private attachOutput(output: object) {
+    if (this.allSessions.some((it) => it !== this && it.attachedOutputs.has(output))) {
+      this.system.crashes.push('An AVCaptureOutput was attached to a second AVCaptureSession.');
+    }
+    this.attachedOutputs.add(output);
+  }
+
   /** Android unbinds the outputs of every session in the process. */
   private unbindOutputs() {
     for (const session of this.system.os === 'android' ? this.allSessions : [this]) {
@@ -129,6 +161,7 @@ export class CameraDouble {
   inferenceCount = 0;
   readonly recorderFaults: RecorderFaults = { startDelayMs: 100, isStartRejected: false };
   readonly sessions: SessionDouble[] = [];
+  readonly faceOutputs: FaceOutputDouble[] = [];
   readonly videoOutputs: VideoOutputDouble[] = [];
   readonly orientationListeners = new Map<object, (orientation: string) => void>();
   private readonly analysisIntervalMs: number | null;
@@ -174,8 +207,11 @@ export class CameraDouble {
     return this.permissionAnswer === 'authorized';
   }
 
-  async getDefaultCameraDevice(position: string) {
-    return this.positions.includes(position) ? { position } : undefined;
+  async createDeviceFactory() {
+    return {
+      getDefaultCamera: (position: string) =>
+        this.positions.includes(position) ? { position } : undefined,
+    };
   }
 
   async createCameraSession() {
@@ -195,7 +231,9 @@ export class CameraDouble {
   }
 
   createFaceDetectorOutput(options: FaceDetectorOutputOptions) {
-    return new FaceOutputDouble(options);
+    const output = new FaceOutputDouble(options, this.system);
+    this.faceOutputs.push(output);
+    return output;
   }
 
   createOrientationManager() {

@@ -43,8 +43,6 @@ for (const [moduleName, selectDouble] of Object.entries(MOCKED_MODULES)) {
 jest.doMock('react-native-vision-camera', () => ({
   ...jest.requireActual('react-native-vision-camera/src/utils/CommonResolutions'),
   VisionCamera: forwardTo((phone) => phone.camera),
-  getDefaultCameraDevice: (position: string) =>
-    currentPhone.camera.getDefaultCameraDevice(position),
   NativePreviewView,
 }));
 

@@ -1,4 +1,12 @@
-import { buildEyesFace, buildFace, READING } from '../../../test/native/cameraDouble';
+import { render } from '@testing-library/react-native';
+import { createElement } from 'react';
+
+import {
+  buildEyesFace,
+  buildFace,
+  PreviewOutputDouble,
+  READING,
+} from '../../../test/native/cameraDouble';
 import {
   beginPhoneSession,
   installPhoneHarness,
@@ -52,6 +60,13 @@ describe.each(PHONE_OSES)('face analyzer on %s', (os) => {
     expect(phone.camera.videoOutput?.outputOrientation).toBe('left');
   });
 
+  test('mirrors the preview of the front camera, but not its clips', async () => {
+    const { phone, platform } = await beginPhoneSession(os);
+    render(createElement(platform.CameraPreview));
+    await phone.runFor(1_000);
+    expect(phone.camera.openSession?.mirroredOutputs).toEqual([expect.any(PreviewOutputDouble)]);
+  });
+
   test('applies unawaited calls in order and drops the events of replaced starts', async () => {
     const { phone, platform } = launchAdapters(os);
     const [replacedListener, listener] = [createListener(), createListener()];
@@ -67,6 +82,21 @@ describe.each(PHONE_OSES)('face analyzer on %s', (os) => {
     expect(listener.onFrame).toHaveBeenCalled();
     expect(listener.onFailure).not.toHaveBeenCalled();
     expect(replacedListener.onFrame).not.toHaveBeenCalled();
+  });
+
+  test('restarts leak no face detector, and on iOS share no output between sessions', async () => {
+    const { phone, app, getCameraStatus } = await beginPhoneSession(os);
+    for (let restartIndex = 0; restartIndex < 3; restartIndex += 1) {
+      app.session.pauseSession();
+      app.session.resumeSession();
+      await phone.runFor(1_000);
+    }
+
+    expect(getCameraStatus()).toBe('running');
+    expect(phone.system.crashes).toEqual([]);
+    expect(phone.camera.faceOutputs.map((output) => output.isDisposed)).toEqual(
+      os === 'ios' ? [true, true, true, false] : [false],
+    );
   });
 
   test('camera left on: released on leaving Setup, on pause and on finish', async () => {

@@ -24,7 +24,7 @@ export function createCameraPreview(store: CaptureStore): CameraPreview {
         <NativePreviewView
           previewOutput={session.previewOutput}
           resizeMode="cover"
-          // The default SurfaceView of Android ignores its parent's rounded corners and opacity.
+          // After a rebind, Android's default SurfaceView can wait for a layout that never runs.
           implementationMode="compatible"
           style={StyleSheet.absoluteFill}
         />

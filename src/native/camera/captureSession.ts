@@ -23,7 +23,7 @@ export interface CaptureSession {
 }
 
 /**
- * Nothing but `faceOutput` is reused between sessions: a native session is unusable once its
+ * The caller owns `faceOutput`. Everything else is new: a native session is unusable once its
  * Activity is destroyed, and a video output can be blocked by a recording that never started.
  */
 export async function createCaptureSession(
@@ -58,7 +58,11 @@ export async function createCaptureSession(
     await session.configure([
       {
         input: device,
-        outputs: outputs.map((output) => ({ output, mirrorMode: 'auto' })),
+        outputs: outputs.map((output) => ({
+          output,
+          // On Android, `auto` would also mirror the clips of the front camera.
+          mirrorMode: output === previewOutput ? 'auto' : 'off',
+        })),
         constraints: [{ fps: CAMERA_FRAMES_PER_SECOND }, { resolutionBias: videoOutput }],
       },
     ]);
@@ -83,7 +87,7 @@ export async function createCaptureSession(
       orientationManager.stopOrientationUpdates();
       try {
         await session.stop();
-        // iOS refuses to add `faceOutput` to the next session while this one holds it.
+        // iOS 26 can abort when it deallocates a session that still has connections.
         await session.configure([]);
       } finally {
         // Removed last: Android iterates the listeners on another thread while the camera is bound.

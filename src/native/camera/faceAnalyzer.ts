@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
-import { getDefaultCameraDevice, type CameraOutput } from 'react-native-vision-camera';
+import { VisionCamera, type CameraOutput } from 'react-native-vision-camera';
 
 import type { AnalyzedFrame } from '../../domain/frame';
 import type { CameraFacing } from '../../domain/records';
@@ -21,7 +21,6 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   let latestCallId = 0;
   /** Null until the previous session is closed, so that its late events are dropped. */
   let activeListener: FaceAnalyzerListener | null = null;
-  // Never disposed: on Android, `dispose` blocks on inference and calls a method of API level 35.
   let faceOutput: CameraOutput | null = null;
 
   function reportFrame(frame: AnalyzedFrame) {
@@ -44,7 +43,7 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   async function openSession(facing: CameraFacing) {
     if (!hasCameraPermission()) return reportFailure('permission_denied');
     if (isCaptureForbidden()) return reportUnavailable();
-    const device = await getDefaultCameraDevice(facing);
+    const device = (await VisionCamera.createDeviceFactory()).getDefaultCamera(facing);
     if (!device) return reportFailure('not_found');
     try {
       faceOutput ??= createFaceOutput({ onFrame: reportFrame, onFailure: reportFailure });
@@ -57,10 +56,20 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
     await session.start(isPreviewVisible());
   }
 
+  /**
+   * AVFoundation aborts the process if an output joins a second session, even after its removal from
+   * the first. Android reuses the output, because its `dispose` calls a method of API level 35.
+   */
+  function releaseFaceOutput() {
+    if (Platform.OS === 'android') return;
+    faceOutput?.dispose();
+    faceOutput = null;
+  }
+
   async function closeSession() {
     const { session } = store.getState();
     store.setState({ session: null });
-    await session?.close();
+    await session?.close().finally(releaseFaceOutput);
   }
 
   function updatePreview() {
