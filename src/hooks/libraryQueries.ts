@@ -40,6 +40,7 @@ export function useUsedBytes() {
   return useLibraryQuery(['usedBytes'], (library) => library.getUsedBytes());
 }
 
+/** Stays subscribed while History is covered, so that its pages and scroll position are kept. */
 export function useSessionHistory() {
   const { library } = useServices();
   return useInfiniteQuery({
@@ -48,7 +49,6 @@ export function useSessionHistory() {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.sessions),
-    subscribed: useIsFocused(),
     // A cached result would reload every page that was ever scrolled to on the next visit.
     gcTime: 0,
   });

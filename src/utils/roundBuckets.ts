@@ -1,17 +1,24 @@
-import { FOCUS_STATUSES, type Buckets, type FocusStatus, type Totals } from '../domain/records';
-import { BUCKET_KEYS } from '../domain/totals';
+import type { Buckets, FocusStatus, Totals } from '../domain/records';
+import { BUCKET_KEYS, EMPTY_BUCKETS, sumBuckets } from '../domain/totals';
 
-/**
- * Rounds the buckets to whole seconds that sum to the displayed total. `remainderStatus` takes the
- * rounding error, so during a session only the counter of the current status moves.
- */
-export function roundBuckets(totals: Totals, remainderStatus: FocusStatus): Buckets {
-  const buckets = { focusedMs: 0, unfocusedMs: 0, unmeasurableMs: 0 };
-  let remainingMs = Math.floor(totals.totalMs / 1000) * 1000;
-  for (const status of FOCUS_STATUSES.filter((status) => status !== remainderStatus)) {
-    const key = BUCKET_KEYS[status];
-    buckets[key] = Math.min(remainingMs, Math.round(totals[key] / 1000) * 1000);
-    remainingMs -= buckets[key];
+function floorToSecond(durationMs: number): number {
+  return durationMs - (durationMs % 1000);
+}
+
+/** Rounds the buckets to whole seconds that sum to the displayed total, which is rounded down. */
+export function roundBuckets(buckets: Buckets): Buckets {
+  const rounded = { ...EMPTY_BUCKETS };
+  let cumulativeMs = 0;
+  // Fractions carry over to the buckets with larger ones.
+  const keys = Object.values(BUCKET_KEYS).sort((a, b) => (buckets[a] % 1000) - (buckets[b] % 1000));
+  for (const key of keys) {
+    cumulativeMs += buckets[key];
+    rounded[key] = floorToSecond(cumulativeMs) - sumBuckets(rounded);
   }
-  return { ...buckets, [BUCKET_KEYS[remainderStatus]]: remainingMs };
+  return rounded;
+}
+
+/** Returns a live counter's value. Unlike `roundBuckets`, it never decreases as time is added. */
+export function getCounterMs(totals: Totals, status: FocusStatus): number {
+  return floorToSecond(Math.min(totals[BUCKET_KEYS[status]] + 500, totals.totalMs));
 }

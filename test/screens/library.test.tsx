@@ -75,14 +75,18 @@ describe('Home', () => {
     expect(screen.queryAllByTestId('delete-session-button')).toHaveLength(isLockHeld ? 0 : 1);
   });
 
-  test.each(['/unknown', '/session', '/summary/deleted', '/history/deleted', '/clip/deleted/1'])(
-    'is where %s leads',
-    async (initialUrl) => {
-      const { getPathname } = await renderApp(platform, { initialUrl });
-      expect(getPathname()).toBe('/');
-      expect(screen.getByTestId('start-study-button')).toBeVisible();
-    },
-  );
+  test.each([
+    '/unknown',
+    '/_sitemap',
+    '/session',
+    '/summary/deleted',
+    '/history/deleted',
+    '/clip/deleted/1',
+  ])('is where %s leads', async (initialUrl) => {
+    const { getPathname } = await renderApp(platform, { initialUrl });
+    expect(getPathname()).toBe('/');
+    expect(screen.getByTestId('start-study-button')).toBeVisible();
+  });
 });
 
 describe('History', () => {
@@ -92,7 +96,7 @@ describe('History', () => {
     expect(screen.getByText('No sessions yet — start your first study.')).toBeVisible();
   });
 
-  test('loads a page at a time, newest first', async () => {
+  test('loads a page at a time, newest first, and keeps the pages while a session is open', async () => {
     const startTimes = Array.from({ length: 25 }, (_, index) =>
       new Date(Date.parse(STARTED_AT) - index * 86_400_000).toISOString(),
     );
@@ -104,6 +108,9 @@ describe('History', () => {
     expect(screen.getByTestId('history-list').props.data).toHaveLength(20);
     fireEvent(screen.getByTestId('history-list'), 'endReached');
     await advanceTime();
+    fireEvent.press(screen.getAllByTestId('session-row')[0]!);
+    await advanceTime();
+    await pressControl('back-button');
     expect(screen.getByTestId('history-list').props.data).toMatchObject(
       startTimes.map((startedAt) => ({ startedAt })),
     );

@@ -68,7 +68,7 @@ const useStyles = createStylesHook((colors) => ({
   stage: { flex: 1 },
   fitContent: { flexGrow: 0 },
   bottomPanel: { maxHeight: '62%' },
-  sidePanel: { width: '50%', maxWidth: 380 },
+  sidePanel: { width: 360, maxWidth: '58%' },
   panelContent: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { useSessionHistory } from '../../hooks/libraryQueries';
-import { Screen, screenStyles } from '../layout/Screen';
+import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScreenList } from '../layout/ScreenList';
 import { AppText, Button, QueryFallback, StateMessage } from '../ui';
 import { SwipeableSessionRow } from './SwipeableSessionRow';
 import { useSessionDeletion } from './useSessionDeletion';
@@ -15,10 +15,8 @@ export function HistoryScreen() {
   const deletion = useSessionDeletion();
   const isComplete = history.isSuccess && !history.hasNextPage;
   const isEmpty = isComplete && history.data.length === 0;
-
-  function loadNextPage() {
-    if (history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
-  }
+  // Fetching a page would cancel a reload, and leave a deleted session in the list.
+  const canLoadNextPage = history.hasNextPage && !history.isFetching && !history.isError;
 
   function renderContent() {
     if (!history.data) return <QueryFallback query={history} />;
@@ -32,16 +30,14 @@ export function HistoryScreen() {
         />
       );
     return (
-      <FlatList
+      <ScreenList
         data={history.data}
         renderItem={({ item }) => (
           <SwipeableSessionRow session={item} onRequestDelete={deletion.requestDeletion} />
         )}
-        windowSize={5}
-        onEndReached={loadNextPage}
+        onEndReached={canLoadNextPage ? () => history.fetchNextPage() : undefined}
         onEndReachedThreshold={1}
         testID="history-list"
-        contentContainerStyle={screenStyles.content}
         ListFooterComponent={
           isComplete ? (
             <AppText variant="caption" color="secondaryText" align="center">

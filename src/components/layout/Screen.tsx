@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../contexts/ThemeContext';
@@ -39,14 +39,11 @@ export function Screen({ header, actions, errorMessage, children }: ScreenProps)
 }
 
 export function ScreenScrollView({ children }: PropsWithChildren) {
-  return <ScrollView contentContainerStyle={screenStyles.content}>{children}</ScrollView>;
+  return <ScrollView contentContainerStyle={useStyles().content}>{children}</ScrollView>;
 }
 
-export const screenStyles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.sm },
-});
-
 const useStyles = createStylesHook((colors) => ({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.sm },
   screen: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: colors.background },
   glow: {
     position: 'absolute',
@@ -59,7 +56,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   body: { flex: 1 },
-  notice: { flexGrow: 0, maxHeight: '45%' },
+  notice: { flexGrow: 0, maxHeight: '50%' },
   noticeContent: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
   footer: {
     gap: SPACING.sm,

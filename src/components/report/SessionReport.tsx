@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../design/theme';
 import type { SessionDetail } from '../../services/appServices';
-import { screenStyles } from '../layout/Screen';
+import { ScreenList } from '../layout/ScreenList';
 import { Card, FadeInView, InfoRow, Section } from '../ui';
 import { ClipRow } from './ClipRow';
 import { TimelineChart } from './TimelineChart';
@@ -14,11 +14,9 @@ export function SessionReport({ detail }: { detail: SessionDetail }) {
   const { t } = useTranslation();
   const { session, clips } = detail;
   return (
-    <FlatList
+    <ScreenList
       data={clips}
       renderItem={({ item }) => <ClipRow clip={item} />}
-      tabIndex={0}
-      contentContainerStyle={screenStyles.content}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
@@ -51,6 +49,5 @@ export function SessionReport({ detail }: { detail: SessionDetail }) {
 }
 
 const styles = StyleSheet.create({
-  // The last section's rows are list items, which the list's gap would set too far from its title.
-  header: { gap: SPACING.md, marginBottom: -SPACING.xs },
+  header: { gap: SPACING.md, marginBottom: SPACING.sm },
 });

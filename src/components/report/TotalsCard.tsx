@@ -1,4 +1,3 @@
-import { maxBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,10 +14,7 @@ export function TotalsCard({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration, formatPercentage } = useFormatter();
   const percentages = getPercentages(session);
-  const buckets = roundBuckets(
-    session,
-    maxBy(FOCUS_STATUSES, (status) => percentages[status]),
-  );
+  const buckets = roundBuckets(session);
 
   return (
     <Card testID="session-totals">
@@ -41,23 +37,18 @@ export function TotalsCard({ session }: { session: Session }) {
       <BucketBar percentages={percentages} height={12} />
       {FOCUS_STATUSES.map((status) => (
         <View key={status} accessible style={styles.wrappingRow}>
-          <View style={styles.row}>
-            <StatusIcon status={status} size={18} />
-            <AppText>{t(`status.${status}`)}</AppText>
+          <View style={styles.bucket}>
+            <StatusIcon status={status} size={22} />
+            <View style={styles.bucketText}>
+              <AppText variant="strong">{t(`status.${status}`)}</AppText>
+              <AppText variant="caption" color="secondaryText" testID={`${status}-duration`}>
+                {formatDuration(buckets[BUCKET_KEYS[status]], 'second')}
+              </AppText>
+            </View>
           </View>
-          <View style={[styles.row, styles.values]}>
-            <AppText color="secondaryText" testID={`${status}-duration`} style={styles.duration}>
-              {formatDuration(buckets[BUCKET_KEYS[status]], 'second')}
-            </AppText>
-            <AppText
-              variant="strong"
-              align="right"
-              testID={`${status}-percentage`}
-              style={styles.percentage}
-            >
-              {formatPercentage(percentages[status])}
-            </AppText>
-          </View>
+          <AppText variant="figure" testID={`${status}-percentage`} style={styles.percentage}>
+            {formatPercentage(percentages[status])}
+          </AppText>
         </View>
       ))}
       {session.pausedMs >= 1000 && (
@@ -80,7 +71,6 @@ export function TotalsCard({ session }: { session: Session }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -88,8 +78,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  values: { maxWidth: '100%', marginLeft: 'auto' },
-  duration: { flexShrink: 1 },
-  percentage: { minWidth: 46, flexShrink: 0 },
+  bucket: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  bucketText: { flexShrink: 1 },
+  percentage: { marginLeft: 'auto' },
   footnote: { alignItems: 'flex-start', gap: SPACING.sm },
 });

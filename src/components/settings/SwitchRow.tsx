@@ -27,7 +27,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       accessory={
         <Switch
-          aria-label={rowProps.label}
+          accessibilityLabel={rowProps.label}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.unmeasurable, true: colors.accent }}
