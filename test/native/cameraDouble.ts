@@ -63,7 +63,7 @@ interface Connection {
   outputs: { output: object; mirrorMode: MirrorMode }[];
 }
 
-class SessionDouble {
+export class SessionDouble {
   position: string | undefined;
   outputs: object[] = [];
   mirroredOutputs: object[] = [];

@@ -4,8 +4,10 @@ import { createElement } from 'react';
 import {
   buildEyesFace,
   buildFace,
+  CameraDouble,
   PreviewOutputDouble,
   READING,
+  SessionDouble,
 } from '../../../test/native/cameraDouble';
 import {
   beginPhoneSession,
@@ -148,6 +150,28 @@ describe.each(PHONE_OSES)('face analyzer on %s', (os) => {
       expect(clips).toEqual([]);
     },
   );
+
+  test.each([
+    ['createDeviceFactory', () => jest.spyOn(CameraDouble.prototype, 'createDeviceFactory')],
+    ['createCameraSession', () => jest.spyOn(CameraDouble.prototype, 'createCameraSession')],
+    ['configure', () => jest.spyOn(SessionDouble.prototype, 'configure')],
+    ['start', () => jest.spyOn(SessionDouble.prototype, 'start')],
+    ['stop', () => jest.spyOn(SessionDouble.prototype, 'stop')],
+  ])('recovers from a native %s call that never settles', async (_methodName, spyOnMethod) => {
+    const { phone, app, getCameraStatus } = await launchPhoneApp(os);
+    const spy = spyOnMethod().mockReturnValueOnce(new Promise<never>(() => {}));
+    const closeFrontCamera = app.calibration.openCamera('front');
+    await phone.runFor(1_000);
+    closeFrontCamera();
+    app.calibration.openCamera('back');
+    await phone.runFor(5_000);
+    expect(getCameraStatus()).toBe('starting');
+
+    await phone.runFor(10_000);
+    expect(getCameraStatus()).toBe('running');
+    expect(phone.camera.openSession?.position).toBe('back');
+    spy.mockRestore();
+  });
 
   test('asks for permission once, through a dialog that takes the app out of view', async () => {
     const { phone, app, getCameraStatus } = await launchPhoneApp(os);

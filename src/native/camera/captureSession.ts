@@ -5,8 +5,11 @@ import {
   type CameraDevice,
   type CameraOutput,
   type CameraPreviewOutput,
+  type CameraSessionConnection,
   type CameraVideoOutput,
 } from 'react-native-vision-camera';
+
+import { applyCameraTimeout } from './cameraTimeout';
 
 /** A target: Android selects the nearest range that the camera supports. */
 const CAMERA_FRAMES_PER_SECOND = 15;
@@ -40,7 +43,7 @@ export async function createCaptureSession(
     enablePersistentRecorder: Platform.OS === 'android',
   });
   const orientationManager = VisionCamera.createOrientationManager('device');
-  const session = await VisionCamera.createCameraSession(false);
+  const session = await applyCameraTimeout(VisionCamera.createCameraSession(false));
   const subscriptions = [
     session.addOnErrorListener(onInterruption),
     session.addOnInterruptionStartedListener(onInterruption),
@@ -55,17 +58,16 @@ export async function createCaptureSession(
     isPreviewConnected = shouldConnectPreview;
 
     const outputs = [faceOutput, videoOutput, ...(shouldConnectPreview ? [previewOutput] : [])];
-    await session.configure([
-      {
-        input: device,
-        outputs: outputs.map((output) => ({
-          output,
-          // On Android, `auto` would also mirror the clips of the front camera.
-          mirrorMode: output === previewOutput ? 'auto' : 'off',
-        })),
-        constraints: [{ fps: CAMERA_FRAMES_PER_SECOND }, { resolutionBias: videoOutput }],
-      },
-    ]);
+    const connection: CameraSessionConnection = {
+      input: device,
+      outputs: outputs.map((output) => ({
+        output,
+        // On Android, `auto` would also mirror the clips of the front camera.
+        mirrorMode: output === previewOutput ? 'auto' : 'off',
+      })),
+      constraints: [{ fps: CAMERA_FRAMES_PER_SECOND }, { resolutionBias: videoOutput }],
+    };
+    await applyCameraTimeout(session.configure([connection]));
   }
 
   return {
@@ -80,15 +82,14 @@ export async function createCaptureSession(
         videoOutput.outputOrientation = orientation;
       });
       await setPreviewVisible(isPreviewVisible);
-      await session.start();
+      await applyCameraTimeout(session.start());
     },
 
     async close() {
       orientationManager.stopOrientationUpdates();
       try {
-        await session.stop();
         // iOS 26 can abort when it deallocates a session that still has connections.
-        await session.configure([]);
+        await applyCameraTimeout(Promise.all([session.stop(), session.configure([])]));
       } finally {
         // Removed last: Android iterates the listeners on another thread while the camera is bound.
         subscriptions.forEach((subscription) => subscription.remove());

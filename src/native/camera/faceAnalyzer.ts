@@ -6,6 +6,7 @@ import type { AnalyzedFrame } from '../../domain/frame';
 import type { CameraFacing } from '../../domain/records';
 import type { CameraFailure, FaceAnalyzer, FaceAnalyzerListener } from '../../ports/camera';
 import { isAppInBackground, lifecycle } from '../lifecycle';
+import { applyCameraTimeout } from './cameraTimeout';
 import { createCaptureSession } from './captureSession';
 import type { CaptureStore } from './captureStore';
 import { createFaceOutput } from './faceOutput';
@@ -43,7 +44,8 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   async function openSession(facing: CameraFacing) {
     if (!hasCameraPermission()) return reportFailure('permission_denied');
     if (isCaptureForbidden()) return reportUnavailable();
-    const device = (await VisionCamera.createDeviceFactory()).getDefaultCamera(facing);
+    const deviceFactory = await applyCameraTimeout(VisionCamera.createDeviceFactory());
+    const device = deviceFactory.getDefaultCamera(facing);
     if (!device) return reportFailure('not_found');
     try {
       faceOutput ??= createFaceOutput({ onFrame: reportFrame, onFailure: reportFailure });
