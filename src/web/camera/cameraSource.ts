@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function';
 
 import type { CameraFacing } from '../../domain/records';
 import type { CameraFailure } from '../../ports/camera';

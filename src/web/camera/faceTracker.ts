@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array';
 
 import type { AnalyzedFrame } from '../../domain/frame';
 import type { DetectedFace, ModelRole, RegionAnalysis } from './regionAnalysis';

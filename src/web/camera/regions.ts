@@ -1,4 +1,4 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit/math';
 
 export interface FrameSize {
   width: number;

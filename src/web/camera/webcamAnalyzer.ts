@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function';
 
 import type { CameraFacing } from '../../domain/records';
 import { FRAME_INTERVAL_MS } from '../../domain/thresholds';

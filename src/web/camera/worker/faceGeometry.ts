@@ -1,4 +1,4 @@
-import { clamp, meanBy } from 'es-toolkit';
+import { clamp, meanBy } from 'es-toolkit/math';
 
 import type { FaceMeasurement } from '../../../domain/frame';
 import type { FrameSize, Region } from '../regions';

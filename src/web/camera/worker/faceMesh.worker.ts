@@ -1,5 +1,5 @@
 import { expose } from 'comlink';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise';
 
 import type { ModelRole } from '../regionAnalysis';
 import type { Region } from '../regions';

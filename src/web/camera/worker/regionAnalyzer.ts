@@ -8,6 +8,7 @@ import { loadFaceMeshModel } from './faceMeshModel';
 import { ImageEnhancer } from './imageEnhancer';
 import { areEyesReadable, getImageQuality, type ImageQuality } from './imageQuality';
 import { getImageStatistics } from './imageStatistics';
+import { createRegionReader } from './regionReader';
 
 export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<RegionAnalysis>;
 
@@ -29,30 +30,16 @@ const ROLE_SETTINGS: Record<ModelRole, { options: Options; meteredSize: number }
 export async function loadRegionAnalyzer(role: ModelRole): Promise<RegionAnalyzer> {
   const { options, meteredSize } = ROLE_SETTINGS[role];
   const findLandmarks = await loadFaceMeshModel(options);
-  const canvas = new OffscreenCanvas(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  const input = context.createImageData(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
+  const readRegion = createRegionReader(INPUT_SIZE_PIXELS);
+  const input = new ImageData(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
   const enhancer = new ImageEnhancer(role === 'tracker');
   let quality: ImageQuality = 'clear';
   // The first inference builds the graph and compiles the shaders.
   await findLandmarks(input);
 
-  function readRegion(frame: VideoFrame, { centerX, centerY, size }: Region): ImageData {
-    const scale = INPUT_SIZE_PIXELS / size;
-    context.clearRect(0, 0, INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
-    context.drawImage(
-      frame,
-      (size / 2 - centerX) * scale,
-      (size / 2 - centerY) * scale,
-      frame.displayWidth * scale,
-      frame.displayHeight * scale,
-    );
-    return context.getImageData(0, 0, INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
-  }
-
   return async (frame, region) => {
     const frameSize = { width: frame.displayWidth, height: frame.displayHeight };
-    const image = readRegion(frame, region);
+    const image = await readRegion(frame, region);
     const statistics = getImageStatistics(image, { centerX: 0.5, centerY: 0.5, size: meteredSize });
     quality = getImageQuality(statistics, quality);
     input.data.set(image.data);
