@@ -1,15 +1,19 @@
 import { computeCalibration } from '../domain/calibration';
 import type { AnalyzedFrame } from '../domain/frame';
 import { debounceIssue, getPictureIssue, NO_ISSUE } from '../domain/pictureQuality';
+import type { CameraFacing } from '../domain/records';
 import { CALIBRATION_DURATION_MS, MAX_FRAME_GAP_MS } from '../domain/thresholds';
-import type { Clock } from '../ports/device';
+import type { AppPlatform } from '../ports/platform';
 import { createCalibrationStore, type CalibrationProgress } from '../stores/calibrationStore';
 import type { CalibrationService } from './appServices';
 import type { CameraManager } from './cameraManager';
 
 const CAMERA_UNAVAILABLE: CalibrationProgress = { phase: 'failed', failure: 'camera_unavailable' };
 
-export function createCalibrationService(clock: Clock, camera: CameraManager): CalibrationService {
+export function createCalibrationService(
+  { clock, lifecycle }: AppPlatform,
+  camera: CameraManager,
+): CalibrationService {
   const store = createCalibrationStore();
   let pictureIssue = NO_ISSUE;
   let sampledFrames: AnalyzedFrame[] = [];
@@ -45,17 +49,45 @@ export function createCalibrationService(clock: Clock, camera: CameraManager): C
     });
   }
 
-  function resetCalibration(): void {
+  function openCamera(facing: CameraFacing): () => void {
     pictureIssue = NO_ISSUE;
     store.setState(store.getInitialState());
+    let isInView = true;
+    let releaseLease: (() => void) | null = null;
+
+    function releaseCamera(): void {
+      releaseLease?.();
+      releaseLease = null;
+    }
+
+    function acquireCamera(): void {
+      releaseLease ??= camera.acquireCamera({
+        facing,
+        onFailure: handleFailure,
+        // Android's permission prompt also takes the app out of view. Only a frame releases the
+        // camera, so that a refused prompt is not followed by another.
+        onFrame(frame) {
+          if (isInView) return handleFrame(frame);
+          releaseCamera();
+          handleFailure();
+        },
+      });
+    }
+
+    const unsubscribe = lifecycle.subscribe((event) => {
+      isInView = event === 'active';
+      if (isInView) acquireCamera();
+    });
+    acquireCamera();
+    return () => {
+      unsubscribe();
+      releaseCamera();
+    };
   }
 
   return {
     store,
-    openCamera(facing) {
-      resetCalibration();
-      return camera.acquireCamera({ facing, onFrame: handleFrame, onFailure: handleFailure });
-    },
+    openCamera,
     startCalibration() {
       if (isSampling()) return;
       sampledFrames = [];

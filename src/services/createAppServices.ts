@@ -38,7 +38,7 @@ export async function createAppServices(
     camera,
     session,
     settings,
-    calibration: createCalibrationService(platform.clock, camera),
+    calibration: createCalibrationService(platform, camera),
     library: createLibraryService(platform, persistence, session.store),
     soundMode: createSoundModeService(platform, settings.store, session.store),
     tone: createToneService(platform, session.store),

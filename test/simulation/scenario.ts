@@ -48,7 +48,7 @@ function defineAction<T extends Action['type']>(
 ) {
   return {
     weight,
-    arbitrary: fc.record({ type: fc.constant(type), ...fields }) as fc.Arbitrary<Action>,
+    arbitrary: fc.record<object>({ type: fc.constant(type), ...fields }) as fc.Arbitrary<Action>,
   };
 }
 

@@ -18,6 +18,22 @@ it('camera left on: releases the camera on leaving Setup', async () => {
   expect([platform.faceAnalyzer.facing, jest.getTimerCount()]).toEqual([null, 0]);
 });
 
+it('camera left on: releases the camera while Setup is out of view, and keeps the baseline', async () => {
+  const { platform, calibration } = await openSetup();
+  calibration.startCalibration();
+  await jest.advanceTimersByTimeAsync(3_000);
+  platform.lifecycle.emitEvent('background');
+  await jest.advanceTimersByTimeAsync(200);
+  expect(platform.faceAnalyzer.facing).toBeNull();
+
+  platform.lifecycle.emitEvent('active');
+  await jest.advanceTimersByTimeAsync(200);
+  expect(calibration.store.getState()).toMatchObject({
+    isFaceVisible: true,
+    progress: { baseline: BASELINE },
+  });
+});
+
 it('camera left on: does not open the camera when Setup is left during the permission prompt', async () => {
   const platform = createFakePlatform();
   (await launchApp(platform)).calibration.openCamera('front')();
