@@ -40,6 +40,7 @@ test('a swipe asks before deleting, and the video offers no way around verificat
     await openClip(page, 0);
     const video = page.getByTestId('clip-video').locator('video');
     await expect(video).toHaveAttribute('controlslist', 'nodownload noremoteplayback');
+    await expect(video).not.toHaveJSProperty('currentTime', 0);
     const opensContextMenu = await video.evaluate((element) =>
       element.dispatchEvent(new MouseEvent('contextmenu', { cancelable: true })),
     );

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef } from 'react';
@@ -14,8 +15,9 @@ function configureVideoElement(element: HTMLVideoElement): void {
   element.setAttribute('controlslist', 'nodownload noremoteplayback');
   element.disableRemotePlayback = true;
   element.oncontextmenu = (event) => event.preventDefault();
-  // In a browser, `player.play()` has no effect before the element is mounted.
-  element.autoplay = true;
+  // In a browser, `player.play()` has no effect before the element is mounted. If playback is
+  // refused, the play button remains.
+  element.play().catch(noop);
 }
 
 export function ClipVideo({ uri, onError }: { uri: string; onError(): void }) {

@@ -18,7 +18,7 @@ export function TodayCard({ children }: PropsWithChildren) {
       <FireflyGlow />
       <View style={styles.label}>
         <StatusIcon status="focused" size={18} />
-        <AppText variant="strong" color="secondaryText">
+        <AppText variant="strong" color="secondaryText" style={styles.labelText}>
           {t('home.focusedToday')}
         </AppText>
       </View>
@@ -41,5 +41,7 @@ export function TodayCard({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // Keeps large text clear of the fireflies.
+  labelText: { flex: 1, marginRight: 60 },
   figure: { minHeight: TEXT_VARIANTS.heroFigure.lineHeight, justifyContent: 'center' },
 });
