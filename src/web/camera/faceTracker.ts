@@ -12,6 +12,10 @@ export type AnalyzeRegion = (role: ModelRole, region: Region) => Promise<RegionA
 export const SCAN_INTERVAL_FRAME_COUNT = 15;
 /** Frames for which the tracked face must be missing before a bystander replaces it. */
 export const BYSTANDER_DELAY_FRAME_COUNT = 10;
+/** Frames after a loss in which every frame searches the last crop and a tile, besides the picture. */
+export const FULL_SEARCH_FRAME_COUNT = 10;
+/** Afterwards, frames between searches of the last crop, and between searches of a tile. */
+export const SEARCH_INTERVAL_FRAME_COUNT = 5;
 /** Faces whose heights differ by less than this factor count as equally large. */
 const SIMILAR_SIZE_FACTOR = 1.25;
 /**
@@ -30,6 +34,7 @@ export class FaceTracker {
   private lastFace: DetectedFace | undefined;
   private missedFrameCount = 0;
   private frameCount = 0;
+  private tileCount = 0;
   /** The faces that were last seen beside the tracked one. */
   private bystanders: Region[] = [];
   /** A bystander is tracked only until a face of similar size appears. */
@@ -37,14 +42,18 @@ export class FaceTracker {
 
   async analyzeFrame(frameSize: FrameSize, analyzeRegion: AnalyzeRegion): Promise<AnalyzedFrame> {
     this.frameCount += 1;
-    let face = this.crop && (await this.measureCrop(this.crop, analyzeRegion));
+    const isFullSearch =
+      this.missedFrameCount < FULL_SEARCH_FRAME_COUNT ||
+      this.missedFrameCount % SEARCH_INTERVAL_FRAME_COUNT === 0;
+    let face =
+      isFullSearch && this.crop ? await this.measureCrop(this.crop, analyzeRegion) : undefined;
     let frameBrightness: number | undefined;
 
     if (!face || this.frameCount % SCAN_INTERVAL_FRAME_COUNT === 0) {
       const scan = await analyzeRegion('scanner', getFrameRegion(frameSize));
       frameBrightness = scan.brightness;
-      const candidates =
-        face || scan.faces.length > 0 ? scan.faces : await this.scanTile(frameSize, analyzeRegion);
+      const needsTile = isFullSearch && !face && scan.faces.length === 0;
+      const candidates = needsTile ? await this.scanTile(frameSize, analyzeRegion) : scan.faces;
       const regions = candidates.map((candidate) => candidate.region);
       const target = face ? this.selectLargerFace(regions, face.region) : this.selectFace(regions);
       if (target) face = (await this.measureCrop(getFaceCrop(target), analyzeRegion)) ?? face;
@@ -67,7 +76,7 @@ export class FaceTracker {
   private async scanTile(frameSize: FrameSize, analyzeRegion: AnalyzeRegion) {
     if ((this.lastFace?.measurement.sizeRatio ?? 0) >= MIN_UNMAGNIFIED_SIZE_RATIO) return [];
     const tiles = getSearchTiles(frameSize);
-    return (await analyzeRegion('scanner', tiles[this.missedFrameCount % tiles.length]!)).faces;
+    return (await analyzeRegion('scanner', tiles[this.tileCount++ % tiles.length]!)).faces;
   }
 
   /** Returns the face that should replace `trackedFace`, if any. */

@@ -4,7 +4,9 @@ import type { AnalyzedFrame } from '../../../domain/frame';
 import {
   BYSTANDER_DELAY_FRAME_COUNT,
   FaceTracker,
+  FULL_SEARCH_FRAME_COUNT,
   SCAN_INTERVAL_FRAME_COUNT,
+  SEARCH_INTERVAL_FRAME_COUNT,
 } from '../faceTracker';
 import type { DetectedFace, ModelRole } from '../regionAnalysis';
 import { getSearchTiles, type Region } from '../regions';
@@ -58,6 +60,17 @@ describe('FaceTracker', () => {
     await analyzeFrames([student], SCAN_INTERVAL_FRAME_COUNT);
     expect(roles.filter((role) => role === 'tracker')).toHaveLength(SCAN_INTERVAL_FRAME_COUNT);
     expect(roles.filter((role) => role === 'scanner')).toHaveLength(1);
+  });
+
+  it('searches less during a long absence, and still reports the return at once', async () => {
+    const { analyzeFrames, roles } = createScene();
+    const face = buildFace(320, 120);
+    await analyzeFrames([face]);
+    await analyzeFrames([], FULL_SEARCH_FRAME_COUNT + 1);
+    roles.length = 0;
+    await analyzeFrames([], SEARCH_INTERVAL_FRAME_COUNT);
+    expect(roles).toHaveLength(SEARCH_INTERVAL_FRAME_COUNT + 2);
+    expect((await analyzeFrames([face])).face).toBe(face.measurement);
   });
 
   it('misses no frame when the face jumps out of the crop', async () => {
