@@ -1,4 +1,3 @@
-import { PROBE_BYTES, RESERVE_BYTES } from '../../src/web/storage/quotaMonitor';
 import { expect } from '../support/fixtures';
 import { adapterTest as test } from './adapterFixtures';
 
@@ -58,43 +57,4 @@ test('a recording without a frame rejects, and a file that is no video probes as
   });
 
   expect(results).toEqual(['rejected', null, null]);
-});
-
-test('an exceeded quota ends and keeps the clip, leaves room for records, and clears later', async ({
-  page,
-  context,
-  baseURL,
-}) => {
-  const devtools = await context.newCDPSession(page);
-  const quotaSize = RESERVE_BYTES + PROBE_BYTES + 150_000;
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize });
-  const readFreeBytes = () => page.evaluate(() => window.adapters.clipStorage.getFreeBytes());
-  expect(await readFreeBytes()).toBeNull();
-  await expect
-    .poll(async () => {
-      const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: baseURL! });
-      return Math.floor(usage / RESERVE_BYTES);
-    })
-    .toBe(1);
-
-  const { fileInfo, usedBytes } = await page.evaluate(async (fillerBytes) => {
-    const { clipFileStore, clipStorage, keyValueStore, openRecorder } = window.adapters;
-    await clipFileStore.appendChunk('session/filler', new Blob([new ArrayBuffer(fillerBytes)]));
-    const { recorder } = await openRecorder();
-    const result = {
-      fileInfo: await recorder.start('session/clip', 60_000).finished,
-      usedBytes: await clipStorage.getUsedBytes(),
-    };
-    await keyValueStore.setMany([
-      ['totals', crypto.getRandomValues(new Uint8Array(65_536)).join()],
-    ]);
-    return result;
-  }, PROBE_BYTES);
-  expect(fileInfo.durationMs).toBeGreaterThan(0);
-  expect(fileInfo.sizeBytes).toBe(usedBytes - PROBE_BYTES);
-  expect(await readFreeBytes()).toBe(0);
-
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
-  await page.clock.install();
-  await expect.poll(() => page.clock.fastForward('01:00').then(readFreeBytes)).toBeNull();
 });

@@ -17,7 +17,7 @@ interface DatabaseSchema extends DBSchema {
   /** The bytes in each clip directory, so that the total never requires reading `chunks`. */
   directorySizes: { key: string; value: number };
   /** Occupies quota on purpose; see `createQuotaMonitor`. */
-  padding: { key: number; value: Blob };
+  padding: { key: 'reserve' | 'probe'; value: Blob };
 }
 
 export type WriteTransaction = IDBPTransaction<

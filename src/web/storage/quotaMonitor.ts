@@ -2,9 +2,9 @@ import type { ClipStorage } from '../../ports/storage';
 import type { Database } from './database';
 
 /** Released when the quota is exceeded, so that totals and clip records can still be saved. */
-export const RESERVE_BYTES = 2_000_000;
+const RESERVE_BYTES = 2_000_000;
 /** Room for the longest clip. */
-export const PROBE_BYTES = 5_000_000;
+const PROBE_BYTES = 5_000_000;
 const PROBE_INTERVAL_MS = 10_000;
 
 /**
@@ -16,22 +16,25 @@ export function createQuotaMonitor(database: Database): Pick<ClipStorage, 'getFr
   let isQuotaExceeded = false;
   let nextProbeMs = 0;
 
-  function resizePadding(sizeBytes: number) {
-    return database.runWrite(['padding'], (transaction) => {
-      const padding = transaction.objectStore('padding');
-      return sizeBytes > 0
-        ? padding.put(new Blob([new ArrayBuffer(sizeBytes)]), 0)
-        : padding.clear();
-    });
-  }
-
   async function probeQuota() {
     nextProbeMs = Infinity;
-    await resizePadding(RESERVE_BYTES + PROBE_BYTES);
-    // A value that replaces another needs room for both, so the probe is removed first.
-    await resizePadding(0);
-    await resizePadding(RESERVE_BYTES);
+    await database.runWrite(['padding'], (transaction) => {
+      const padding = transaction.objectStore('padding');
+      return Promise.all([
+        padding.put(new Blob([new ArrayBuffer(RESERVE_BYTES)]), 'reserve'),
+        padding.put(new Blob([new ArrayBuffer(PROBE_BYTES)]), 'probe'),
+      ]);
+    });
     isQuotaExceeded = false;
+    await database.runWrite(['padding'], (transaction) =>
+      transaction.objectStore('padding').delete('probe'),
+    );
+  }
+
+  function releasePadding() {
+    return database.runWrite(['padding'], (transaction) =>
+      transaction.objectStore('padding').clear(),
+    );
   }
 
   function scheduleProbe() {
@@ -40,7 +43,7 @@ export function createQuotaMonitor(database: Database): Pick<ClipStorage, 'getFr
 
   database.subscribeToQuotaErrors(() => {
     // Releasing only once keeps a release that itself exceeds the quota from looping.
-    if (!isQuotaExceeded) resizePadding(0).catch(() => {});
+    if (!isQuotaExceeded) releasePadding().catch(() => {});
     isQuotaExceeded = true;
     scheduleProbe();
   });
