@@ -19,6 +19,7 @@ import {
   expectRecording,
   expectStatus,
   readTimerSeconds,
+  waitForTimerAdvance,
 } from '../support/sessionSteps';
 
 const MAX_LOST_VIDEO_MS = 2_000;
@@ -113,6 +114,7 @@ test('a browser killed during a clip keeps the totals and the clip', async ({
   await startSession(firstPage);
   await webcam.showScene('eyes_closed');
   await expectRecording(firstPage, true);
+  await waitForTimerAdvance(firstPage, 4);
   await expect
     .poll(async () => (await readLatestSession(firstPage)).totalMs)
     .toBeGreaterThanOrEqual(SAVE_INTERVAL_MS);

@@ -37,7 +37,7 @@ test('acceptance check 9: a clip is shared only after verification passes', asyn
   const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
     options: { protocol: 'ctap2', transport: 'internal', hasUserVerification: true },
   });
-  // The first two checks register a passkey, and the next two use it.
+  // Checks 1 and 2 register a passkey, 3 and 4 use it, and 5 registers again after the failure.
   for (const isUserVerified of [false, true, true, false, true]) {
     await test.step(`verification ${isUserVerified ? 'passes' : 'fails'}`, async () => {
       const expectedCount = downloads.length + Number(isUserVerified);
