@@ -1,7 +1,21 @@
+import { memoize } from 'es-toolkit/function';
 import type { TFunction } from 'i18next';
 
 import type { Clip } from '../domain/records';
 import { formatTimer, getCompactUnit, getDurationParts } from '../utils/duration';
+
+/** A format is slow to create and keeps its time zone, so the cache key has the UTC offset. */
+const getDateFormats = memoize(
+  (language: string) => {
+    const monthAndDay = { month: 'short', day: 'numeric' } as const;
+    return {
+      dateWithWeekday: new Intl.DateTimeFormat(language, { ...monthAndDay, weekday: 'short' }),
+      dateWithYear: new Intl.DateTimeFormat(language, { ...monthAndDay, year: 'numeric' }),
+      time: new Intl.DateTimeFormat(language, { hour: 'numeric', minute: '2-digit' }),
+    };
+  },
+  { getCacheKey: (language) => `${language} ${new Date().getTimezoneOffset()}` },
+);
 
 /** Uses only Intl.DateTimeFormat and Intl.NumberFormat, which Hermes has on Android and iOS. */
 export function createFormatter(t: TFunction, language: string) {
@@ -21,22 +35,12 @@ export function createFormatter(t: TFunction, language: string) {
   }
 
   /** Has the weekday within the current year, and the year otherwise. */
-  function formatDate(isoDate: string): string {
-    const date = new Date(isoDate);
-    const isCurrentYear = date.getFullYear() === new Date().getFullYear();
-    return date.toLocaleDateString(language, {
-      month: 'short',
-      day: 'numeric',
-      ...(isCurrentYear ? { weekday: 'short' } : { year: 'numeric' }),
-    });
-  }
-
-  function formatTime(isoDate: string): string {
-    return new Date(isoDate).toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
-  }
-
   function formatDateTime(isoDate: string): string {
-    return `${formatDate(isoDate)} · ${formatTime(isoDate)}`;
+    const date = new Date(isoDate);
+    const formats = getDateFormats(language);
+    const isCurrentYear = date.getFullYear() === new Date().getFullYear();
+    const dateFormat = isCurrentYear ? formats.dateWithWeekday : formats.dateWithYear;
+    return `${dateFormat.format(date)} · ${formats.time.format(date)}`;
   }
 
   function formatPercentage(value: number): string {
