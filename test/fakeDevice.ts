@@ -47,12 +47,9 @@ export class FakeLifecycle extends ListenerSet<LifecycleEvent> implements AppLif
 
 export class FakeSessionNotifier implements SessionNotifier {
   notification: SessionNotification | null = null;
-  permissionRequestCount = 0;
   private readonly pauseEvents = new ListenerSet<void>();
 
-  async requestPermission() {
-    this.permissionRequestCount += 1;
-  }
+  async requestPermission() {}
 
   async show(notification: SessionNotification) {
     this.notification = notification;

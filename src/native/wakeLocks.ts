@@ -10,7 +10,7 @@ import { isAppInBackground, lifecycle } from './lifecycle';
 const KEEP_AWAKE_TAG = 'hotalumi';
 
 export function createWakeLocks(): WakeLocks {
-  const runInOrder = pLimit(1);
+  const runExclusive = pLimit(1);
   let keepScreenOn = false;
 
   async function applyWindowFlag() {
@@ -23,7 +23,7 @@ export function createWakeLocks(): WakeLocks {
 
   lifecycle.subscribe((event) => {
     // A rejection means that the Activity is gone again; the next `active` event retries.
-    if (event === 'active') runInOrder(applyWindowFlag).catch(noop);
+    if (event === 'active') runExclusive(applyWindowFlag).catch(noop);
   });
 
   return {
@@ -32,7 +32,7 @@ export function createWakeLocks(): WakeLocks {
       if (Platform.OS === 'android') {
         HotalumiDevice.setWakeLocks(wakeState.keepCpuAwake, wakeState.keepScreenOnOverOtherApps);
       }
-      await runInOrder(applyWindowFlag);
+      await runExclusive(applyWindowFlag);
     },
   };
 }

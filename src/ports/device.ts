@@ -38,7 +38,7 @@ export interface SessionNotifier {
 }
 
 export interface WakeState {
-  /** Keeps the screen on while the app is in view. */
+  /** Effective only in the foreground. */
   keepScreenOn: boolean;
   /** @platform android */
   keepScreenOnOverOtherApps: boolean;

@@ -30,8 +30,8 @@ export interface ClipStorage {
   /** Returns the size of every file, with or without a record. */
   getUsedBytes(): Promise<number>;
   /**
-   * Reads a file whose recording may have been cut off. Returns null only when the file is missing
-   * or certainly unplayable, and rejects when that cannot be determined.
+   * Examines a file whose recording may have been cut off, and may rewrite it to be seekable.
+   * Returns null only when it is missing or certainly unplayable; rejects when that is unknown.
    */
   probeClip(filePath: string): Promise<ClipFileInfo | null>;
   /** Returns null when the file is missing. */

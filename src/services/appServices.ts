@@ -34,7 +34,7 @@ export interface CameraService {
 
 export interface CalibrationService {
   store: CalibrationStore;
-  /** Opens the camera and resets the store. The returned function releases the camera. */
+  /** The returned function releases the camera and resets the store. */
   openCamera(facing: CameraFacing): () => void;
   /** Samples 3 s of frames. */
   startCalibration(): void;
@@ -98,7 +98,7 @@ export interface SettingsService {
 /** `needs_policy_access`: silent was not attempted. `rejected`: the system refused the change. */
 export type SoundModeRefusal = 'needs_policy_access' | 'rejected';
 
-/** Applies the sound mode by itself: at launch, on start and resume, and when it is chosen. */
+/** Applies the sound mode by itself: when the app opens or returns, on start and resume, and when it is chosen. */
 export interface SoundModeService {
   store: StoreApi<{ refusal: SoundModeRefusal | null }>;
   dismissRefusal(): void;

@@ -50,8 +50,6 @@ export function createCalibrationService(
   }
 
   function openCamera(facing: CameraFacing): () => void {
-    pictureIssue = NO_ISSUE;
-    store.setState(store.getInitialState());
     let isInView = true;
     let releaseLease: (() => void) | null = null;
 
@@ -82,6 +80,8 @@ export function createCalibrationService(
     return () => {
       unsubscribe();
       releaseCamera();
+      pictureIssue = NO_ISSUE;
+      store.setState(store.getInitialState());
     };
   }
 

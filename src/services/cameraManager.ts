@@ -7,8 +7,8 @@ import { createCameraStore, isCameraFailure } from '../stores/cameraStore';
 import type { CameraService } from './appServices';
 import { createErrorLogger } from './errorLogger';
 
-/** Allows for the download of the browser's face model. */
-const START_TIMEOUT_MS = 30_000;
+/** Exceeds the adapters' own timeouts, which name the cause; a model download may take 120 s. */
+const START_TIMEOUT_MS = 130_000;
 /** Exceeds a frame gap, so that the session counts the whole interval as unmeasurable. */
 const NEXT_FRAME_TIMEOUT_MS = MAX_FRAME_GAP_MS + 100;
 const FIRST_FRAME_TIMEOUT_MS = 8_000;

@@ -11,6 +11,11 @@ import { createErrorLogger } from './errorLogger';
 /** Applies separately to the pending record, the first frame and the completion of the file. */
 export const RECORDER_TIMEOUT_MS = 5_000;
 
+function applyTimeout<T>(stepName: string, promise: Promise<T>): Promise<T> {
+  const message = `${stepName} did not settle within ${RECORDER_TIMEOUT_MS} ms.`;
+  return pTimeout(promise, { milliseconds: RECORDER_TIMEOUT_MS, message });
+}
+
 export interface ClipWriterListener {
   /** Stores the record. Recording starts only if this resolves. */
   onPending(clip: PendingClip): Promise<void>;
@@ -30,16 +35,13 @@ export interface ClipWriter {
   waitUntilIdle(): Promise<void>;
 }
 
-/** Runs one recording at a time on a recorder that may be slow, fail or never answer. */
+/** Runs one recording at a time on a recorder that may be slow, fail or never settle. */
 export function createClipWriter(
   { clipRecorder, clipStorage }: AppPlatform,
   listener: ClipWriterListener,
 ): ClipWriter {
   const runExclusive = pLimit(1);
   let stopController: AbortController | undefined;
-
-  const applyTimeout = <T>(promise: Promise<T>) =>
-    pTimeout(promise, { milliseconds: RECORDER_TIMEOUT_MS });
 
   /** Rejects when the file cannot be probed; its record then stays pending for launch recovery. */
   async function waitForFile(clip: PendingClip, recording: ClipRecording): Promise<void> {
@@ -53,7 +55,7 @@ export function createClipWriter(
 
   async function recordClip(clip: PendingClip, stopSignal: AbortSignal): Promise<void> {
     if (stopSignal.aborted) return listener.onFailed();
-    await applyTimeout(listener.onPending(clip));
+    await applyTimeout('onPending', listener.onPending(clip));
     if (stopSignal.aborted) {
       listener.onFileClosed(clip, null);
       return listener.onFailed();
@@ -65,6 +67,7 @@ export function createClipWriter(
     const ended = Promise.race([fileClosed, stopRequested]).then(() => false);
     try {
       const hasStarted = await applyTimeout(
+        'recording.started',
         Promise.race([ended, recording.started.then(() => true)]),
       );
       if (hasStarted) listener.onStarted();
@@ -72,7 +75,7 @@ export function createClipWriter(
     } finally {
       recording.stop();
       if (!stopSignal.aborted) endClipEarly();
-      await applyTimeout(fileClosed);
+      await applyTimeout('recording.finished', fileClosed);
     }
   }
 

@@ -16,7 +16,7 @@ const timelineCodec = createRecordCodec(timelineSchema);
 
 export type SessionRepository = ReturnType<typeof createSessionRepository>;
 
-/** An unreadable record is skipped and left in place. */
+/** Reads ignore a record that fails to parse, and never remove it. */
 export function createSessionRepository(keyValueStore: KeyValueStore) {
   const interruptedSessions = new Map<string, Session>();
 

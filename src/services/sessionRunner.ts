@@ -61,10 +61,14 @@ export function createSessionRunner(
   let isRecorderDrained = false;
   let isClosed = false;
 
+  const getLatestClipId = () => `${id}-${clipCount}`;
   const saver = createSessionSaver(persistence, publishState);
   const clipWriter = createClipWriter(platform, {
     onPending: saver.savePendingClip,
-    onFileClosed: saver.finalizeClip,
+    onFileClosed(clip, fileInfo) {
+      if (fileInfo && clip.id === getLatestClipId()) hasRecordingFailed = false;
+      saver.finalizeClip(clip, fileInfo);
+    },
     onEndedEarly: () => dispatch({ type: 'recording_ended' }),
     onStarted() {
       hasRecordingStarted = true;
@@ -89,7 +93,7 @@ export function createSessionRunner(
   function startClip(reason: ClipReason, offsetMs: number): void {
     clipCount += 1;
     hasRecordingStarted = false;
-    const clipId = `${id}-${clipCount}`;
+    const clipId = getLatestClipId();
     const filePath = `${id}/${clipId}.${clipRecorder.getFileExtension()}`;
     const clip = { id: clipId, sessionId: id, reason, offsetMs, filePath, createdAt: getIsoTime() };
     // Releasing the camera before the recorder has closed the file could truncate it.

@@ -11,6 +11,7 @@ export function createSoundModeService(
   sessionStore: SessionStore,
 ): SoundModeService {
   const store = createStore<{ refusal: SoundModeRefusal | null }>(() => ({ refusal: null }));
+  const dismissRefusal = () => store.setState({ refusal: null });
 
   async function setRingerMode(): Promise<SoundModeRefusal | null> {
     const { soundMode } = settingsStore.getState();
@@ -37,8 +38,8 @@ export function createSoundModeService(
   });
   // A refusal is not repeated here: the user may be returning from the system screen it offered.
   lifecycle.subscribe((event) => {
-    if (event === 'active') void setRingerMode();
+    if (event === 'active') void setRingerMode().then((refusal) => refusal ?? dismissRefusal());
   });
 
-  return { store, dismissRefusal: () => store.setState({ refusal: null }) };
+  return { store, dismissRefusal };
 }

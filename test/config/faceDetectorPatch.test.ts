@@ -9,7 +9,7 @@ function getCodeBeforeInference(source: string, functionHeader: string): string 
     .replace(/\s+/g, ' ');
 }
 
-describe('heat: the installed face detector drops surplus frames before inference', () => {
+describe('frame throttling: the installed face detector drops surplus frames before inference', () => {
   test.each(['android', 'ios'] as const)('the %s interval is that of the domain', (os) => {
     expect(readAnalysisIntervalMs(os)).toBe(FRAME_INTERVAL_MS);
   });

@@ -63,7 +63,10 @@ export class NativeProject {
     ];
 
     return {
-      packageNames: [...Object.keys(dependencies), ...modules.map((it) => it.packageName)],
+      packageNames: [
+        ...Object.keys(dependencies),
+        ...modules.map((expoModule) => expoModule.packageName),
+      ],
       manifestPaths: androidProjects
         .flatMap(({ sourceDir }) =>
           ['AndroidManifest.xml', 'AndroidManifestNew.xml'].map((fileName) =>

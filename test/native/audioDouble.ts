@@ -73,5 +73,5 @@ export function createAudioDouble(system: System) {
     }
   }
 
-  return { AudioContext, contexts, isAudible: () => contexts.some((it) => it.isAudible) };
+  return { AudioContext, contexts, isAudible: () => contexts.some((context) => context.isAudible) };
 }

@@ -89,7 +89,9 @@ export class SessionDouble {
     await this.system.waitForDuration(20);
     const outputs = connection?.outputs.map(({ output }) => output) ?? [];
     this.unbindOutputs();
-    if (this.allSessions.some((session) => session.outputs.some((it) => outputs.includes(it)))) {
+    if (
+      this.allSessions.some((session) => session.outputs.some((output) => outputs.includes(output)))
+    ) {
       throw new Error('The output is already connected to a different Camera Session!');
     }
     if (this.system.os === 'ios') outputs.forEach((output) => this.attachOutput(output));
@@ -133,7 +135,9 @@ export class SessionDouble {
   }
 
   private attachOutput(output: object) {
-    if (this.allSessions.some((it) => it !== this && it.attachedOutputs.has(output))) {
+    if (
+      this.allSessions.some((session) => session !== this && session.attachedOutputs.has(output))
+    ) {
       this.system.crashes.push('An AVCaptureOutput was attached to a second AVCaptureSession.');
     }
     this.attachedOutputs.add(output);
@@ -178,7 +182,9 @@ export class CameraDouble {
 
   /** The session that holds the camera, which is what the privacy indicator shows. */
   get openSession() {
-    return this.sessions.find((it) => it.isStarted && !it.isDestroyed && it.outputs.length > 0);
+    return this.sessions.find(
+      (session) => session.isStarted && !session.isDestroyed && session.outputs.length > 0,
+    );
   }
 
   get videoOutput() {

@@ -75,7 +75,9 @@ export class NotifierDouble {
   }
 
   async pressAction(title: string) {
-    const action = this.visibleNotification?.android?.actions?.find((it) => it.title === title);
+    const action = this.visibleNotification?.android?.actions?.find(
+      (candidate) => candidate.title === title,
+    );
     if (!action) throw new Error(`The notification has no action with title "${title}".`);
     const event = { type: ACTION_PRESS_EVENT_TYPE, detail: { pressAction: action.pressAction } };
     if (this.system.appState === 'active') DeviceEventEmitter.emit(EVENT_KEY, event);

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import pLimit from 'p-limit';
 
 import type { AppPlatform } from '../../src/ports/platform';
@@ -29,7 +30,7 @@ export class SimulatedProcess {
   isKilled = false;
   awaitsUntilKill = Infinity;
   storeLatencyMs = 0;
-  private readonly runInOrder = pLimit(1);
+  private readonly runExclusive = pLimit(1);
 
   constructor(
     readonly fakes: FakePlatform,
@@ -56,9 +57,8 @@ export class SimulatedProcess {
         ['listKeys', 'getMany', 'setMany', 'removeMany'],
         (invoke, [entries], methodName) => {
           if (methodName === 'setMany') listener?.onWriteRequested(entries as [string, string][]);
-          return this.runInOrder(async () => {
-            const { storeLatencyMs } = this;
-            if (storeLatencyMs) await new Promise((resolve) => setTimeout(resolve, storeLatencyMs));
+          return this.runExclusive(async () => {
+            if (this.storeLatencyMs) await delay(this.storeLatencyMs);
             return runKillable(invoke);
           });
         },

@@ -221,10 +221,13 @@ describe('a poor picture', () => {
     const property = fc.property(
       fc.array(fc.nat(9), { minLength: 30, maxLength: 30 }),
       fc.nat(10),
-      (values, poorBelow) => {
+      (values, unknownEyesThreshold) => {
         const script = new SessionScript().playFrames(READING, 3_000);
         const shownIssues = values.map((value) => {
-          script.playFrames(value < poorBelow ? buildEyesFrame(undefined) : EYES_CLOSED, 1);
+          script.playFrames(
+            value < unknownEyesThreshold ? buildEyesFrame(undefined) : EYES_CLOSED,
+            1,
+          );
           return script.state.detection.pictureIssue.stable;
         });
         return script.clips.length > 0 || shownIssues.includes('eyes_unreadable');

@@ -38,13 +38,16 @@ describe.each(PHONE_OSES)('face analyzer on %s', (os) => {
     expect(listener.onFrame).toHaveBeenLastCalledWith({ face: null });
   });
 
-  test.each([7, 15, 24, 30])('heat: 5 of %d frames a second reach the model', async (frameRate) => {
-    const { phone } = await beginPhoneSession(os);
-    phone.camera.framesPerSecond = frameRate;
-    phone.camera.inferenceCount = 0;
-    await phone.runFor(10_000);
-    expect(phone.camera.inferenceCount).toBe(50);
-  });
+  test.each([7, 15, 24, 30])(
+    'frame throttling: 5 of %d frames a second reach the model',
+    async (frameRate) => {
+      const { phone } = await beginPhoneSession(os);
+      phone.camera.framesPerSecond = frameRate;
+      phone.camera.inferenceCount = 0;
+      await phone.runFor(10_000);
+      expect(phone.camera.inferenceCount).toBe(50);
+    },
+  );
 
   test('unknown eye scores are never read as closed', async () => {
     const { phone, finishSession } = await beginPhoneSession(os);

@@ -63,7 +63,7 @@ describe.each(PHONE_OSES)('clip recorder on %s', (os) => {
     expect(clips[0]!.durationMs).toBeLessThanOrEqual(60_000);
   });
 
-  test('the native limit ends a recording, and its late stop spares the next one', async () => {
+  test('the native limit ends a recording, and its late stop does not end the next one', async () => {
     const { phone, platform } = await beginPhoneSession(os);
     const firstRecording = platform.clipRecorder.start('session/first.mp4', 2_000);
     await phone.runFor(3_000);

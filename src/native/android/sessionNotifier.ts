@@ -25,26 +25,26 @@ async function requestMissingPermission() {
 
 export function createSessionNotifier(): SessionNotifier {
   const service = createForegroundService();
-  const runInOrder = pLimit(1);
+  const runExclusive = pLimit(1);
   const pauseListeners = new Set<() => void>();
-  let latest: NotificationUpdate | null = null;
-  let displayed: NotificationUpdate | null = null;
+  let latestUpdate: NotificationUpdate | null = null;
+  let displayedUpdate: NotificationUpdate | null = null;
   let channelName: string | null = null;
   let isThrottled = false;
 
   async function displayLatest() {
-    if (latest && latest.content.channelName !== channelName) {
-      const name = latest.content.channelName;
+    if (latestUpdate && latestUpdate.content.channelName !== channelName) {
+      const name = latestUpdate.content.channelName;
       await notifee.createChannel(buildChannel(name));
       channelName = name;
     }
 
     // Checked after the last await: an update that follows `dismiss` would restart the service.
-    const update = latest;
-    if (!update || update === displayed || isThrottled || !service.canDisplay()) return;
+    const update = latestUpdate;
+    if (!update || update === displayedUpdate || isThrottled || !service.canDisplay()) return;
     const ageMs = HotalumiDevice.getMonotonicMs() - update.receivedAtMs;
     await service.display(buildNotification(update.content, ageMs));
-    displayed = update;
+    displayedUpdate = update;
 
     isThrottled = true;
     void HotalumiDevice.waitForDuration(MIN_UPDATE_INTERVAL_MS).finally(() => {
@@ -55,7 +55,7 @@ export function createSessionNotifier(): SessionNotifier {
 
   /** After a failure, the next `show` or return to the app retries. */
   function displayDeferredUpdate() {
-    runInOrder(displayLatest).catch(noop);
+    runExclusive(displayLatest).catch(noop);
   }
 
   async function handleEvent(event: Event) {
@@ -67,23 +67,23 @@ export function createSessionNotifier(): SessionNotifier {
   lifecycle.subscribe((event) => {
     if (event !== 'active') return;
     // A notification posted before the permission was granted appears only when posted again.
-    displayed = null;
+    displayedUpdate = null;
     displayDeferredUpdate();
   });
 
   return {
     async requestPermission() {
       // The dialog takes the app out of the foreground, so a queued service start goes first.
-      await runInOrder(noop);
+      await runExclusive(noop);
       await requestMissingPermission().catch(noop);
     },
     show(content) {
-      latest = { content, receivedAtMs: HotalumiDevice.getMonotonicMs() };
-      return runInOrder(displayLatest);
+      latestUpdate = { content, receivedAtMs: HotalumiDevice.getMonotonicMs() };
+      return runExclusive(displayLatest);
     },
     dismiss() {
-      latest = null;
-      return runInOrder(service.stop);
+      latestUpdate = null;
+      return runExclusive(service.stop);
     },
     subscribeToPause(listener) {
       pauseListeners.add(listener);

@@ -43,7 +43,10 @@ export async function createCaptureSession(
     enablePersistentRecorder: Platform.OS === 'android',
   });
   const orientationManager = VisionCamera.createOrientationManager('device');
-  const session = await applyCameraTimeout(VisionCamera.createCameraSession(false));
+  const session = await applyCameraTimeout(
+    'VisionCamera.createCameraSession',
+    VisionCamera.createCameraSession(false),
+  );
   const subscriptions = [
     session.addOnErrorListener(onInterruption),
     session.addOnInterruptionStartedListener(onInterruption),
@@ -67,7 +70,7 @@ export async function createCaptureSession(
       })),
       constraints: [{ fps: CAMERA_FRAMES_PER_SECOND }, { resolutionBias: videoOutput }],
     };
-    await applyCameraTimeout(session.configure([connection]));
+    await applyCameraTimeout('session.configure', session.configure([connection]));
   }
 
   return {
@@ -82,14 +85,17 @@ export async function createCaptureSession(
         videoOutput.outputOrientation = orientation;
       });
       await setPreviewVisible(isPreviewVisible);
-      await applyCameraTimeout(session.start());
+      await applyCameraTimeout('session.start', session.start());
     },
 
     async close() {
       orientationManager.stopOrientationUpdates();
       try {
         // iOS 26 can abort when it deallocates a session that still has connections.
-        await applyCameraTimeout(Promise.all([session.stop(), session.configure([])]));
+        await applyCameraTimeout(
+          'session.stop',
+          Promise.all([session.stop(), session.configure([])]),
+        );
       } finally {
         // Removed last: Android iterates the listeners on another thread while the camera is bound.
         subscriptions.forEach((subscription) => subscription.remove());

@@ -18,7 +18,7 @@ function isCaptureForbidden(): boolean {
 
 export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   // On Android, configuring or disposing any session unbinds every camera of the process.
-  const runInOrder = pLimit(1);
+  const runExclusive = pLimit(1);
   let latestCallId = 0;
   /** Null until the previous session is closed, so that its late events are dropped. */
   let activeListener: FaceAnalyzerListener | null = null;
@@ -44,7 +44,10 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   async function openSession(facing: CameraFacing) {
     if (!hasCameraPermission()) return reportFailure('permission_denied');
     if (isCaptureForbidden()) return reportUnavailable();
-    const deviceFactory = await applyCameraTimeout(VisionCamera.createDeviceFactory());
+    const deviceFactory = await applyCameraTimeout(
+      'VisionCamera.createDeviceFactory',
+      VisionCamera.createDeviceFactory(),
+    );
     const device = deviceFactory.getDefaultCamera(facing);
     if (!device) return reportFailure('not_found');
     try {
@@ -75,7 +78,7 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
   }
 
   function updatePreview() {
-    runInOrder(async () => {
+    runExclusive(async () => {
       await store.getState().session?.setPreviewVisible(isPreviewVisible());
     }).catch(reportUnavailable);
   }
@@ -94,7 +97,7 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
     start(facing, listener) {
       const callId = ++latestCallId;
       activeListener = null;
-      return runInOrder(async () => {
+      return runExclusive(async () => {
         await closeSession();
         if (callId !== latestCallId) return;
         activeListener = listener;
@@ -105,7 +108,7 @@ export function createFaceAnalyzer(store: CaptureStore): FaceAnalyzer {
     stop() {
       latestCallId += 1;
       activeListener = null;
-      return runInOrder(closeSession);
+      return runExclusive(closeSession);
     },
   };
 }

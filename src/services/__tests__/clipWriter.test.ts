@@ -24,7 +24,7 @@ async function triggerClip(behavior: Partial<RecorderBehavior> = {}) {
 it.each<[string, Partial<RecorderBehavior>]>([
   ['fails at once', { failureDelayMs: 0 }],
   ['never starts', { startDelayMs: Infinity }],
-  ['never answers', { startDelayMs: Infinity, stopDelayMs: Infinity }],
+  ['never settles', { startDelayMs: Infinity, stopDelayMs: Infinity }],
   ['leaves an unplayable file', { failureDelayMs: 1_000, isPartialFilePlayable: false }],
 ])(
   'reports a recorder that %s, keeps timing and records the next trigger',
@@ -129,4 +129,12 @@ it('finishes the session when a clip write keeps failing', async () => {
   await finishSession();
   await jest.advanceTimersByTimeAsync(3_000);
   expect([getLiveSession(), jest.getTimerCount()]).toEqual([null, 0]);
+});
+
+it('withdraws the failure notice when the clip completes late', async () => {
+  const { playCamera, getLiveSession } = await triggerClip({ stopDelayMs: 9_000 });
+  await playCamera(READING, 8_000);
+  expect(getLiveSession()?.hasRecordingFailed).toBe(true);
+  await playCamera(READING, 4_000);
+  expect(getLiveSession()?.hasRecordingFailed).toBe(false);
 });

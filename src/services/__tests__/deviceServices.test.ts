@@ -63,7 +63,10 @@ describe('sound mode', () => {
     platform.ringer.isPolicyAccessGranted = true;
     platform.lifecycle.emitEvent('active');
     await jest.advanceTimersByTimeAsync(0);
-    expect(platform.ringer.mode).toBe('silent');
+    expect([app.soundMode.store.getState().refusal, platform.ringer.mode]).toEqual([
+      null,
+      'silent',
+    ]);
   });
 
   it.each(['silent', 'vibrate', 'sound'] as const)(
