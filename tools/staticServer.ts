@@ -10,9 +10,9 @@ export interface StaticServer {
 }
 
 /** Serves an exported build on the loopback interface, with a single-page fallback. */
-export async function startStaticServer(directory: string, port = 0): Promise<StaticServer> {
+export async function startStaticServer(directory: string): Promise<StaticServer> {
   const server = createServer(sirv(directory, { single: true, dev: true }));
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://localhost:${(server.address() as AddressInfo).port}`,
     close: () => server.close().closeAllConnections(),

@@ -4,7 +4,13 @@ import type { Page } from '@playwright/test';
 import { MIN_TOUCH_TARGET } from '../../src/design/theme';
 import { openClip } from '../../tools/clipSteps';
 import { hideToolbar, pressToolbarControl } from '../../tools/devToolbarSteps';
-import { beginSession, getVisibleByTestId, openSetup, pressControl } from '../../tools/studySteps';
+import {
+  beginSession,
+  calibratePosture,
+  getVisibleByTestId,
+  openSetup,
+  pressControl,
+} from '../../tools/studySteps';
 import { expect, test } from '../support/fixtures';
 
 /** The row around a native switch is its touch target. */
@@ -80,7 +86,8 @@ for (const options of [
       await expect(page.locator('html')).toHaveAttribute('lang', options.locale);
 
       await openSetup(page);
-      await expectAccessibleAfter('calibrate-button', 'face-outline');
+      await expectAccessible(page, 'face-outline');
+      await calibratePosture(page);
       await beginSession(page);
       await pressToolbarControl(page, 'dev-scene-eyes_closed');
       await expectAccessible(page, 'status-banner');
