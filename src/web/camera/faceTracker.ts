@@ -12,10 +12,12 @@ export type AnalyzeRegion = (role: ModelRole, region: Region) => Promise<RegionA
 export const SCAN_INTERVAL_FRAME_COUNT = 15;
 /** Frames for which the tracked face must be missing before a bystander replaces it. */
 export const BYSTANDER_DELAY_FRAME_COUNT = 10;
-/** Frames after a loss in which every frame searches the last crop and a tile, besides the picture. */
+/** Frames after a loss or a movement that each search the last crop and a tile, besides the picture. */
 export const FULL_SEARCH_FRAME_COUNT = 10;
 /** Afterwards, frames between searches of the last crop, and between searches of a tile. */
 export const SEARCH_INTERVAL_FRAME_COUNT = 5;
+/** A larger relative change of brightness between two scans counts as movement. */
+const MOVEMENT_BRIGHTNESS_RATIO = 0.01;
 /** Faces whose heights differ by less than this factor count as equally large. */
 const SIMILAR_SIZE_FACTOR = 1.25;
 /**
@@ -33,6 +35,9 @@ export class FaceTracker {
   private crop: Region | undefined;
   private lastFace: DetectedFace | undefined;
   private missedFrameCount = 0;
+  /** Consecutive frames with neither a face nor movement. */
+  private idleFrameCount = 0;
+  private scanBrightness = 0;
   private frameCount = 0;
   private tileCount = 0;
   /** The faces that were last seen beside the tracked one. */
@@ -43,15 +48,17 @@ export class FaceTracker {
   async analyzeFrame(frameSize: FrameSize, analyzeRegion: AnalyzeRegion): Promise<AnalyzedFrame> {
     this.frameCount += 1;
     const isFullSearch =
-      this.missedFrameCount < FULL_SEARCH_FRAME_COUNT ||
-      this.missedFrameCount % SEARCH_INTERVAL_FRAME_COUNT === 0;
+      this.idleFrameCount < FULL_SEARCH_FRAME_COUNT ||
+      this.idleFrameCount % SEARCH_INTERVAL_FRAME_COUNT === 0;
     let face =
       isFullSearch && this.crop ? await this.measureCrop(this.crop, analyzeRegion) : undefined;
-    let frameBrightness: number | undefined;
+    let hasMovement = false;
 
     if (!face || this.frameCount % SCAN_INTERVAL_FRAME_COUNT === 0) {
       const scan = await analyzeRegion('scanner', getFrameRegion(frameSize));
-      frameBrightness = scan.brightness;
+      const brightnessChange = Math.abs(scan.brightness - this.scanBrightness);
+      hasMovement = brightnessChange > scan.brightness * MOVEMENT_BRIGHTNESS_RATIO;
+      this.scanBrightness = scan.brightness;
       const needsTile = isFullSearch && !face && scan.faces.length === 0;
       const candidates = needsTile ? await this.scanTile(frameSize, analyzeRegion) : scan.faces;
       const regions = candidates.map((candidate) => candidate.region);
@@ -60,8 +67,9 @@ export class FaceTracker {
     }
 
     this.missedFrameCount = face ? 0 : this.missedFrameCount + 1;
+    this.idleFrameCount = face || hasMovement ? 0 : this.idleFrameCount + 1;
     this.lastFace = face ?? this.lastFace;
-    return { face: face?.measurement ?? null, brightness: face?.brightness ?? frameBrightness };
+    return { face: face?.measurement ?? null, brightness: face?.brightness ?? this.scanBrightness };
   }
 
   /** Measures the face in `crop`, and keeps following it if there is one. */

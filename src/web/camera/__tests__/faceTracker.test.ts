@@ -32,7 +32,7 @@ function createScene() {
   async function analyzeFrames(faces: DetectedFace[], frameCount = 1): Promise<AnalyzedFrame> {
     const frame = await tracker.analyzeFrame(FRAME_SIZE, async (role, region) => {
       roles.push(role);
-      return { faces: findFaces(faces, role, region), brightness: 0.1 };
+      return { faces: findFaces(faces, role, region), brightness: 0.1 + faces.length / 100 };
     });
     return frameCount > 1 ? analyzeFrames(faces, frameCount - 1) : frame;
   }
@@ -71,6 +71,14 @@ describe('FaceTracker', () => {
     await analyzeFrames([], SEARCH_INTERVAL_FRAME_COUNT);
     expect(roles).toHaveLength(SEARCH_INTERVAL_FRAME_COUNT + 2);
     expect((await analyzeFrames([face])).face).toBe(face.measurement);
+  });
+
+  it('resumes the full search when a distant face changes the picture', async () => {
+    const { analyzeFrames } = createScene();
+    const distantFace = buildFace(320, 55);
+    await analyzeFrames([distantFace]);
+    await analyzeFrames([], FULL_SEARCH_FRAME_COUNT + 2);
+    expect((await analyzeFrames([distantFace], 2)).face).toBe(distantFace.measurement);
   });
 
   it('misses no frame when the face jumps out of the crop', async () => {

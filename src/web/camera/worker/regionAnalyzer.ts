@@ -16,12 +16,18 @@ export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<Regi
 const INPUT_SIZE_PIXELS = 256;
 /** Side of the square that holds only skin and features, in face heights. */
 const INNER_FACE_RATIO = 0.6;
+/** The default of 0.5 drops a bowed or turned head, which the detector then cannot find again. */
+const MIN_TRACKING_CONFIDENCE = 0.1;
 const UNKNOWN_EYES = { leftEyeOpen: undefined, rightEyeOpen: undefined };
 
 /** `meteredSize` is the side of the central area that is measured, as a fraction of the input. */
 const ROLE_SETTINGS: Record<ModelRole, { options: Options; meteredSize: number }> = {
   tracker: {
-    options: { maxNumFaces: 1, refineLandmarks: true },
+    options: {
+      maxNumFaces: 1,
+      refineLandmarks: true,
+      minTrackingConfidence: MIN_TRACKING_CONFIDENCE,
+    },
     meteredSize: INNER_FACE_RATIO / CROP_FACE_HEIGHTS,
   },
   scanner: { options: { maxNumFaces: 4, refineLandmarks: false }, meteredSize: 1 },
