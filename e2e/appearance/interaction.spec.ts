@@ -3,7 +3,13 @@ import type { Locator } from '@playwright/test';
 import { SAMPLE_SESSIONS } from '../../dev/sampleSessions';
 import { openClip } from '../../tools/clipSteps';
 import { loadSampleHistory } from '../../tools/devToolbarSteps';
-import { getVisibleByTestId, launchApp, pressControl } from '../../tools/studySteps';
+import {
+  calibratePosture,
+  getVisibleByTestId,
+  launchApp,
+  openSetup,
+  pressControl,
+} from '../../tools/studySteps';
 import { expect, test } from '../support/fixtures';
 
 function swipeLeft(row: Locator): Promise<void> {
@@ -46,4 +52,20 @@ test('a swipe asks before deleting, and the video offers no way around verificat
     );
     expect(opensContextMenu).toBe(false);
   });
+});
+
+test('a double click presses once, and Space operates a switch', async ({ page }) => {
+  await launchApp(page);
+  await openSetup(page);
+  await calibratePosture(page);
+  await pressControl(page, 'begin-session-button');
+
+  await page.getByTestId('tone-toggle').press('Space');
+  await pressControl(page, 'cancel-dialog-button');
+
+  await page.getByTestId('pause-session-button').dblclick();
+  // Home's Settings button is at the position of this button.
+  await page.getByTestId('leave-session-button').dblclick({ delay: 50 });
+  await expect(getVisibleByTestId(page, 'live-session-status')).toContainText('Paused');
+  await expect(page).toHaveURL('/');
 });

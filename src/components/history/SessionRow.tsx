@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { SPACING } from '../../design/theme';
@@ -11,7 +11,7 @@ import { useLiveSession } from '../../hooks/useLiveSession';
 import { useTapHandlers } from '../../hooks/useTapHandlers';
 import { BucketBar } from '../report/BucketBar';
 import { SessionBadge } from '../report/SessionBadge';
-import { AppText, Card, Icon } from '../ui';
+import { AppPressable, AppText, Card, Icon } from '../ui';
 
 interface SessionRowProps extends Pick<
   PressableProps,
@@ -32,7 +32,7 @@ export function SessionRow({ session, ...props }: SessionRowProps) {
 
   return (
     <Card isPadded={false}>
-      <Pressable
+      <AppPressable
         role="button"
         {...tapHandlers}
         testID="session-row"
@@ -55,7 +55,7 @@ export function SessionRow({ session, ...props }: SessionRowProps) {
           <BucketBar percentages={percentages} height={4} />
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryText" />
-      </Pressable>
+      </AppPressable>
     </Card>
   );
 }

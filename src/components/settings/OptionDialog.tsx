@@ -1,8 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../../design/theme';
-import { AppText, Dialog, Icon } from '../ui';
+import { AppPressable, AppText, Dialog, Icon } from '../ui';
 
 export interface OptionDialogProps<Value extends string> {
   title: string;
@@ -32,7 +32,7 @@ export function OptionDialog<Value extends string>({
         {options.map((option) => {
           const isSelected = option === value;
           return (
-            <Pressable
+            <AppPressable
               key={option}
               role="radio"
               aria-checked={isSelected}
@@ -50,7 +50,7 @@ export function OptionDialog<Value extends string>({
                 color={isSelected ? 'accentText' : 'secondaryText'}
               />
               <AppText style={styles.label}>{getLabel(option)}</AppText>
-            </Pressable>
+            </AppPressable>
           );
         })}
       </View>

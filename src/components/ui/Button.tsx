@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minWidth: '25%', minHeight: MIN_TOUCH_TARGET, borderRadius: RADIUS.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, userSelect: 'none' },
   row: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

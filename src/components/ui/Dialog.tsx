@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { RADIUS, SPACING } from '../../design/theme';
+import { ignoreRepeatedTaps } from '../../utils/doubleTap';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { FadeInView } from './FadeInView';
@@ -40,7 +41,7 @@ export function Dialog({ title, message, onClose, action, children }: DialogProp
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={ignoreRepeatedTaps(onClose)}
         />
         <View
           testID="dialog"

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 
 import { createStylesHook } from '../../contexts/ThemeContext';
 import type { IconName, Tint } from '../../design/appearance';
 import { SPACING } from '../../design/theme';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -63,7 +64,7 @@ export function ListRow({
     );
   }
   return (
-    <Pressable
+    <AppPressable
       role="button"
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...props}
@@ -74,7 +75,7 @@ export function ListRow({
       ) : (
         accessory
       )}
-    </Pressable>
+    </AppPressable>
   );
 }
 

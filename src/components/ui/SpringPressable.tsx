@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -6,7 +6,9 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import { AppPressable } from './AppPressable';
+
+const AnimatedPressable = Animated.createAnimatedComponent(AppPressable);
 
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.8;

@@ -1,3 +1,4 @@
+export { AppPressable } from './AppPressable';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button, ButtonRow } from './Button';
