@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { COLORS } from '../../src/design/theme';
@@ -200,6 +201,22 @@ describe('Session', () => {
     expect(screen.queryByTestId('tone-toggle')).toBeNull();
   });
 
+  test('closes the tone notice on a pause from outside the screen, and keeps the Finish dialog', async () => {
+    const { services, getPathname } = await renderRunningSession(platform);
+    await pressControl('tone-toggle');
+    act(() => services.session.pauseSession());
+    await advanceTime();
+    expect(screen.queryByTestId('dialog')).toBeNull();
+    await pressControl('resume-session-button');
+    expect(screen.queryByTestId('dialog')).toBeNull();
+
+    await pressControl('finish-session-button');
+    act(() => services.session.pauseSession());
+    await advanceTime();
+    await pressControl('confirm-dialog-button');
+    expect(getPathname()).toMatch(/^\/summary\//);
+  });
+
   test('keeps running behind Home, which stops the tone, counts the time and leads back', async () => {
     await renderRunningSession(platform);
     await pressAndConfirm('tone-toggle');
@@ -230,6 +247,21 @@ describe('Session', () => {
     expect(getPathname()).toBe('/session');
     expectText('status-banner', /^Focused/);
     expectText('elapsed-timer', '00:16');
+
+    await pressAndConfirm('finish-session-button');
+    expect(screen.getByText('Timeline')).toBeVisible();
+    act(() => router.back());
+    await advanceTime();
+    expect(getPathname()).toBe('/');
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test('omits the chart of a session of under a second', async () => {
+    await renderRunningSession(platform);
+    await advanceTime(400);
+    await pressAndConfirm('finish-session-button');
+    expect(screen.getByTestId('total-duration')).toHaveAccessibleName('0 s');
+    expect(screen.queryByText('Timeline')).toBeNull();
   });
 
   test('shows each fault while the timer continues', async () => {

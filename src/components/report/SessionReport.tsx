@@ -9,6 +9,9 @@ import { ClipRow } from './ClipRow';
 import { TimelineChart } from './TimelineChart';
 import { TotalsCard } from './TotalsCard';
 
+/** Below this, the labels of the chart's time axis repeat. */
+const MIN_CHART_DURATION_MS = 2_000;
+
 /** The content of Summary and Session Detail. */
 export function SessionReport({ detail }: { detail: SessionDetail }) {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export function SessionReport({ detail }: { detail: SessionDetail }) {
           <FadeInView>
             <TotalsCard session={session} />
           </FadeInView>
-          {session.totalMs > 0 && detail.timeline.length > 0 && (
+          {session.totalMs >= MIN_CHART_DURATION_MS && detail.timeline.length > 0 && (
             <Section index={1} title={t('report.timeline')}>
               <TimelineChart detail={detail} />
             </Section>

@@ -33,6 +33,8 @@ function LiveSessionView({ phase }: Pick<LiveSession, 'phase'>) {
   const bannerState = useBannerState();
   const [openDialog, setOpenDialog] = useState<'finish' | 'tone' | null>(null);
   const isPaused = phase === 'paused';
+  // The notification can pause behind the dialog, and the tone cannot play while paused.
+  if (openDialog === 'tone' && isPaused) setOpenDialog(null);
 
   function acceptToneNotice() {
     updateSettings({ toneNoticeSeen: true });
