@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import {
@@ -10,9 +9,9 @@ import {
 } from './records';
 import { addToBucket, BUCKET_KEYS, EMPTY_BUCKETS, sumBuckets } from './totals';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 /** The first entries also end at a change of status, so the chart of a short session is exact. */
-const SINGLE_STATUS_ENTRY_COUNT = 30;
+export const SINGLE_STATUS_ENTRY_COUNT = 30;
 
 /** The open entry is kept apart, so that a frame costs the same however long the session is. */
 export interface Timeline {
@@ -71,7 +70,7 @@ export function addToTimeline(
   return { closedEntries, openEntry };
 }
 
-function sumEntries(entries: TimelineEntry[]): Buckets {
+export function sumEntries(entries: TimelineEntry[]): Buckets {
   return {
     focusedMs: sumBy(entries, (entry) => entry.focusedMs),
     unfocusedMs: sumBy(entries, (entry) => entry.unfocusedMs),
@@ -94,55 +93,4 @@ export function reconcileTimeline(entries: TimelineEntry[], session: Session): T
     lastEntry = addToBucket(lastEntry, status, Math.max(0, session[key] - storedBuckets[key]));
   }
   return sumBuckets(lastEntry) > 0 ? [...entries.slice(0, -1), lastEntry] : entries;
-}
-
-export interface TimelineColumn extends Buckets {
-  /** Start on the session timer, the axis of `Clip.offsetMs`. */
-  offsetMs: number;
-  durationMs: number;
-}
-
-function groupByMinute(entries: TimelineEntry[]): TimelineEntry[][] {
-  const groups: TimelineEntry[][] = [];
-  entries.forEach((entry, index) => {
-    if (entry.epochMinute !== entries[index - 1]?.epochMinute) groups.push([]);
-    groups.at(-1)?.push(entry);
-  });
-  return groups;
-}
-
-/** Returns at most `maxColumnCount` columns: of one status each if possible, else of whole minutes. */
-export function groupTimeline(entries: TimelineEntry[], maxColumnCount: number): TimelineColumn[] {
-  const isExact = entries.length <= Math.min(SINGLE_STATUS_ENTRY_COUNT, maxColumnCount);
-  const groups = isExact ? chunk(entries, 1) : groupByMinute(entries);
-  let endOffsetMs = 0;
-  return chunk(groups, Math.max(1, Math.ceil(groups.length / maxColumnCount))).map(
-    (columnGroups) => {
-      const buckets = sumEntries(columnGroups.flat());
-      const durationMs = sumBuckets(buckets);
-      endOffsetMs += durationMs;
-      return { ...buckets, offsetMs: endOffsetMs - durationMs, durationMs };
-    },
-  );
-}
-
-export interface EpochRange {
-  startEpochMs: number;
-  /** Exclusive. */
-  endEpochMs: number;
-}
-
-/** Returns the local calendar day of `epochMs`, which has 23 or 25 hours when the clocks change. */
-export function getLocalDay(epochMs: number): EpochRange {
-  return {
-    startEpochMs: new Date(epochMs).setHours(0, 0, 0, 0),
-    endEpochMs: new Date(epochMs).setHours(24, 0, 0, 0),
-  };
-}
-
-export function sumFocusedMs(entries: TimelineEntry[], range: EpochRange): number {
-  return sumBy(entries, ({ epochMinute, focusedMs }) => {
-    const epochMs = epochMinute * MINUTE_MS;
-    return epochMs >= range.startEpochMs && epochMs < range.endEpochMs ? focusedMs : 0;
-  });
 }

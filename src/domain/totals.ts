@@ -1,4 +1,9 @@
+import { maxBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
+
 import { FOCUS_STATUSES, type Buckets, type FocusStatus } from './records';
+
+const SECOND_MS = 1_000;
 
 export const BUCKET_KEYS = {
   focused: 'focusedMs',
@@ -36,4 +41,23 @@ export function getPercentages(buckets: Buckets): Record<FocusStatus, number> {
   const statusesByRemainder = [...FOCUS_STATUSES].sort((a, b) => getRemainder(b) - getRemainder(a));
   for (const status of statusesByRemainder.slice(0, unassignedCount)) percentages[status] += 1;
   return percentages;
+}
+
+function floorToSecond(durationMs: number): number {
+  return durationMs - (durationMs % SECOND_MS);
+}
+
+/**
+ * Rounds the buckets to whole seconds that sum to the total, rounded down. Given its result for
+ * earlier buckets as `previous`, no bucket decreases, and `previous` is returned within a second.
+ */
+export function roundBuckets(buckets: Buckets, previous = EMPTY_BUCKETS): Buckets {
+  const unassignedMs = floorToSecond(sumBuckets(buckets)) - sumBuckets(previous);
+  if (unassignedMs <= 0) return previous;
+
+  const getDeficitMs = (status: FocusStatus) =>
+    buckets[BUCKET_KEYS[status]] - previous[BUCKET_KEYS[status]];
+  const status = maxBy(FOCUS_STATUSES, getDeficitMs);
+  const addedMs = clamp(floorToSecond(getDeficitMs(status)), SECOND_MS, unassignedMs);
+  return roundBuckets(buckets, addToBucket(previous, status, addedMs));
 }

@@ -2,7 +2,7 @@ import { chunk, partition } from 'es-toolkit/array';
 
 import { isFreeSpaceLow } from '../domain/clipPolicy';
 import { isSessionActive, type Session } from '../domain/records';
-import { getLocalDay, sumFocusedMs } from '../domain/timeline';
+import { getLocalDay, sumFocusedMs } from '../domain/localDay';
 import type { AppPlatform } from '../ports/platform';
 import type { SessionStore } from '../stores/sessionStore';
 import type { LibraryService, SessionPage } from './appServices';

@@ -8,6 +8,7 @@ import {
   type SessionEvent,
   type Timestamp,
 } from '../domain/session';
+import { EMPTY_BUCKETS, roundBuckets } from '../domain/totals';
 import type { AppPlatform } from '../ports/platform';
 import type { LiveSession } from '../stores/sessionStore';
 import type { CameraManager } from './cameraManager';
@@ -53,6 +54,7 @@ export function createSessionRunner(
   const startedAt = getIsoTime();
   const id = createSessionId(startedAt);
   let state = createSessionState(setup.camera, setup.baseline, getTimestamp().monotonicMs);
+  let counters = EMPTY_BUCKETS;
   let clipCount = 0;
   let hasRecordingStarted = false;
   let hasRecordingFailed = false;
@@ -155,6 +157,7 @@ export function createSessionRunner(
       return;
     }
     const { status, conditions, pictureIssue } = state.detection;
+    counters = roundBuckets(state.totals, counters);
     listener.onUpdate({
       id,
       phase: state.phase,
@@ -163,6 +166,7 @@ export function createSessionRunner(
       unfocusedCause: status === 'unfocused' ? getUnfocusedCause(conditions) : null,
       pictureIssue: pictureIssue.stable,
       totals: state.totals,
+      counters,
       isRecording: hasRecordingStarted && state.clip !== null,
       isStorageLow: state.isStorageLow,
       hasSaveFailed: saver.hasFailedWrite(),

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { UnfocusedCause } from '../domain/detection';
 import type { PictureIssue } from '../domain/frame';
-import type { CameraFacing, FocusStatus, Totals } from '../domain/records';
+import type { Buckets, CameraFacing, FocusStatus, Totals } from '../domain/records';
 import type { SessionPhase } from '../domain/session';
 
 export interface LiveSession {
@@ -17,6 +17,8 @@ export interface LiveSession {
   pictureIssue: PictureIssue | null;
   /** Replaced when the timer reaches a new second or another field changes. */
   totals: Totals;
+  /** The buckets in whole seconds, which sum to the timer. */
+  counters: Buckets;
   isRecording: boolean;
   isStorageLow: boolean;
   /** The latest save failed. It is retried automatically. */
@@ -41,13 +43,9 @@ export function isSessionRunning({ session }: SessionStoreState): boolean {
   return session?.phase === 'running';
 }
 
-function getDisplayedFields(session: LiveSession) {
-  return { ...session, totals: Math.floor(session.totals.totalMs / 1_000) };
-}
-
 /** Skips an update that would display the same, so a steady session renders once a second. */
 export function publishSession(store: SessionStore, session: LiveSession): void {
   const previous = store.getState().session;
-  if (previous && shallow(getDisplayedFields(previous), getDisplayedFields(session))) return;
+  if (previous && shallow(previous, { ...session, totals: previous.totals })) return;
   store.setState({ session, finishedSessionId: null });
 }

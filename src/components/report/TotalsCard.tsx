@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/theme';
 import { FOCUS_STATUSES, type Session } from '../../domain/records';
-import { BUCKET_KEYS, getPercentages } from '../../domain/totals';
+import { BUCKET_KEYS, getPercentages, roundBuckets } from '../../domain/totals';
 import { useFormatter } from '../../hooks/useFormatter';
-import { roundBuckets } from '../../utils/roundBuckets';
 import { AppText, Card, DurationFigure, StatusIcon } from '../ui';
 import { BucketBar } from './BucketBar';
 import { SessionBadge } from './SessionBadge';

@@ -6,7 +6,7 @@ import {
   type FocusStatus,
   type TimelineEntry,
 } from '../../domain/records';
-import { groupTimeline } from '../../domain/timeline';
+import { groupTimeline } from '../../domain/timelineColumns';
 import { BUCKET_KEYS } from '../../domain/totals';
 
 /** All lengths are in points. The markers run in a lane above the columns. */

@@ -6,9 +6,9 @@ import { useServices } from '../../contexts/AppContext';
 import { SPACING } from '../../design/theme';
 import type { TextVariant } from '../../design/typography';
 import { FOCUS_STATUSES, type FocusStatus } from '../../domain/records';
+import { BUCKET_KEYS } from '../../domain/totals';
 import type { LiveSession } from '../../stores/sessionStore';
 import { formatTimer } from '../../utils/duration';
-import { getCounterMs } from '../../utils/roundBuckets';
 import { AppText, StatusIcon } from '../ui';
 
 /** Selects the formatted text, so that a tick renders only the figures that it changes. */
@@ -29,7 +29,7 @@ export function ElapsedTimer({ variant, testID }: { variant: TextVariant; testID
 function BucketTimer({ status }: { status: FocusStatus }) {
   return (
     <AppText variant="figure" testID={`${status}-counter`}>
-      {useTimerText(({ totals }) => getCounterMs(totals, status))}
+      {useTimerText(({ counters }) => counters[BUCKET_KEYS[status]])}
     </AppText>
   );
 }

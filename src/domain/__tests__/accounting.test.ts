@@ -4,8 +4,16 @@ import fc from 'fast-check';
 import { ABSENT, buildFrame, EYES_CLOSED, READING, TURNED_AWAY } from '../../../test/frames';
 import { SessionScript } from '../../../test/sessionScript';
 import { FOCUS_STATUSES } from '../records';
-import { groupTimeline, listTimelineEntries } from '../timeline';
-import { BUCKET_KEYS, getPercentages, sumBuckets } from '../totals';
+import { listTimelineEntries } from '../timeline';
+import { groupTimeline } from '../timelineColumns';
+import {
+  addToBucket,
+  BUCKET_KEYS,
+  EMPTY_BUCKETS,
+  getPercentages,
+  roundBuckets,
+  sumBuckets,
+} from '../totals';
 
 it('counts the time before a trigger as focused', () => {
   const script = new SessionScript()
@@ -129,6 +137,31 @@ describe('properties', () => {
       },
     );
     fc.assert(property, { seed: 1, numRuns: 500 });
+  });
+
+  it('rounded buckets sum to the timer, stay near their value and never decrease', () => {
+    const arbitraryInterval = fc.tuple(
+      fc.constantFrom(...FOCUS_STATUSES),
+      fc.oneof(fc.nat(1_200), fc.nat(36_000_000)),
+    );
+    const property = fc.property(fc.array(arbitraryInterval, { maxLength: 20 }), (intervals) => {
+      let buckets = EMPTY_BUCKETS;
+      let previous = EMPTY_BUCKETS;
+      for (const [status, durationMs] of intervals) {
+        buckets = addToBucket(buckets, status, durationMs);
+        const [summary, counters] = [roundBuckets(buckets), roundBuckets(buckets, previous)];
+        const timerMs = Math.floor(sumBuckets(buckets) / 1_000) * 1_000;
+        expect([sumBuckets(summary), sumBuckets(counters)]).toEqual([timerMs, timerMs]);
+        for (const key of Object.values(BUCKET_KEYS)) {
+          expect([summary[key] % 1_000, counters[key] % 1_000]).toEqual([0, 0]);
+          expect(Math.abs(summary[key] - buckets[key])).toBeLessThan(1_000);
+          expect(Math.abs(counters[key] - buckets[key])).toBeLessThan(2_000);
+          expect(counters[key]).toBeGreaterThanOrEqual(previous[key]);
+        }
+        previous = counters;
+      }
+    });
+    fc.assert(property, { seed: 4, numRuns: 200 });
   });
 
   it('percentages sum to 100, each within 1 of its exact value', () => {

@@ -6,7 +6,7 @@ import { beginTestSession, installFakeTimers, launchApp } from '../../../test/ap
 import { createFakePlatform } from '../../../test/fakePlatform';
 import { EYES_CLOSED, READING } from '../../../test/frames';
 import { storeSession } from '../../../test/recordBuilders';
-import * as timelineModule from '../../domain/timeline';
+import * as localDayModule from '../../domain/localDay';
 import type { SessionPage } from '../appServices';
 
 installFakeTimers();
@@ -90,8 +90,8 @@ it('protects the running session and its open clip', async () => {
 });
 
 /** Jest cannot change the time zone of its own process, so a child process runs `getLocalDay`. */
-function getLocalDayInZone(timeZone: string, epochMs: number): timelineModule.EpochRange {
-  const modulePath = JSON.stringify(require.resolve('../../domain/timeline'));
+function getLocalDayInZone(timeZone: string, epochMs: number): localDayModule.EpochRange {
+  const modulePath = JSON.stringify(require.resolve('../../domain/localDay'));
   const script = `JSON.stringify(require(${modulePath}).getLocalDay(${epochMs}))`;
   const options = { env: { ...process.env, TZ: timeZone }, encoding: 'utf8' } as const;
   return JSON.parse(
@@ -108,7 +108,7 @@ it.each([
   'midnight: counts 35 min today in %s for a start at %s',
   async (timeZone, startedAt, expectedHourCount) => {
     const getLocalDay = jest
-      .spyOn(timelineModule, 'getLocalDay')
+      .spyOn(localDayModule, 'getLocalDay')
       .mockImplementation((epochMs) => getLocalDayInZone(timeZone, epochMs));
     jest.setSystemTime(Date.parse(startedAt) - 200);
     const { app, platform, playCamera, finishSession } = await beginTestSession();
@@ -129,7 +129,7 @@ it.each([
 
 it('sums more sessions of today than fit one page', async () => {
   const platform = createFakePlatform();
-  const { startEpochMs } = timelineModule.getLocalDay(Date.now());
+  const { startEpochMs } = localDayModule.getLocalDay(Date.now());
   for (let index = -5; index < 20; index++) {
     await storeSession(platform, {
       startedAt: new Date(startEpochMs + index * 120_000).toISOString(),
