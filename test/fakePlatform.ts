@@ -37,6 +37,7 @@ export function createFakePlatform({
     sessionNotifier: new FakeSessionNotifier(),
     ringer: new FakeRinger(),
     tonePlayer: new FakeTonePlayer(),
+    htmlDocument: null,
     openAppSettings: async () => {},
   } satisfies AppPlatform;
 }

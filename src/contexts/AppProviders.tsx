@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { createI18n } from '../i18n/createI18n';
-import { setDocumentLanguage } from '../i18n/setDocumentLanguage';
 import { AppContext, type AppDependencies } from './AppContext';
 import { QueryProvider } from './QueryProvider';
 import { ThemeProvider } from './ThemeContext';
@@ -16,8 +15,8 @@ export function AppProviders({ platform, services, children }: PropsWithChildren
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
-    setDocumentLanguage(language);
-  }, [i18n, language]);
+    platform.htmlDocument?.setLanguage(language);
+  }, [i18n, language, platform]);
 
   return (
     <AppContext value={dependencies}>

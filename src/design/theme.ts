@@ -55,7 +55,7 @@ export const COLORS = { dark: darkColors, light: lightColors };
 export type ColorScheme = keyof typeof COLORS;
 
 /** All lengths are in points. */
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20 } as const;
 export const RADIUS = { sm: 12, md: 16, lg: 20, xl: 24, full: 999 } as const;
 export const MIN_TOUCH_TARGET = 44;
 export const MAX_COLUMN_WIDTH = 480;

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 
-import type { FocusStatus, Language } from '../domain/records';
+import type { Language } from '../domain/records';
+import type { NotificationStatus } from '../services/notificationSync';
 import { createFormatter } from './createFormatter';
 import { createI18n } from './createI18n';
 
@@ -9,7 +10,7 @@ const getI18n = memoize(createI18n);
 /** While the session runs, the notification's own chronometer shows the elapsed time. */
 export function getNotificationText(
   language: Language,
-  status: FocusStatus | 'paused' | 'camera_unavailable',
+  status: NotificationStatus,
   elapsedMs: number,
 ) {
   const { t } = getI18n(language);

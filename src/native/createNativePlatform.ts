@@ -26,6 +26,7 @@ export function createNativePlatform(): AppPlatform {
     sessionNotifier: null,
     ringer: null,
     tonePlayer: null,
+    htmlDocument: null,
     openAppSettings: () => Linking.openSettings(),
   };
 

@@ -1,4 +1,4 @@
-import type { SoundMode } from '../domain/records';
+import type { Language, SoundMode } from '../domain/records';
 
 export type Unsubscribe = () => void;
 
@@ -79,4 +79,10 @@ export interface DeviceVerifier {
 export interface ClipSharer {
   /** Opens the share sheet for a `ClipStorage` path. Resolves on cancel too; rejects on failure. */
   shareClip(filePath: string): Promise<void>;
+}
+
+/** The DOM settings that React Native and expo-video have no prop for. */
+export interface HtmlDocument {
+  setLanguage(language: Language): void;
+  configureVideoElement(element: HTMLVideoElement): void;
 }

@@ -4,6 +4,7 @@ import type {
   ClipSharer,
   Clock,
   DeviceVerifier,
+  HtmlDocument,
   Ringer,
   SessionNotifier,
   TonePlayer,
@@ -31,6 +32,7 @@ export interface AppPlatform {
   sessionNotifier: SessionNotifier | null;
   ringer: Ringer | null;
   tonePlayer: TonePlayer | null;
+  htmlDocument: HtmlDocument | null;
   /** Opens the app's page in the system settings. */
   openAppSettings: (() => Promise<void>) | null;
 }

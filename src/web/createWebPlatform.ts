@@ -3,6 +3,7 @@ import type { AppPlatform } from '../ports/platform';
 import { createWebcam } from './camera/createWebcam';
 import { createClipSharer } from './device/clipSharer';
 import { deviceVerifier } from './device/deviceVerifier';
+import { htmlDocument } from './device/htmlDocument';
 import { lifecycle } from './device/lifecycle';
 import { sessionLock } from './device/sessionLock';
 import { createWakeLocks } from './device/wakeLocks';
@@ -39,6 +40,7 @@ export function createWebPlatform(
     wakeLocks: createWakeLocks(lifecycle),
     deviceVerifier,
     clipSharer: createClipSharer(clipFileStore),
+    htmlDocument,
     sessionNotifier: null,
     ringer: null,
     tonePlayer: null,

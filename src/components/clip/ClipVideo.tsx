@@ -1,27 +1,18 @@
-import { noop } from 'es-toolkit/function';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { usePlatform } from '../../contexts/AppContext';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { RADIUS } from '../../design/theme';
 
 /** Keeps the scrub bar in view together with the header and the buttons. */
 const HEIGHT_TO_WINDOW_RATIO = 0.46;
 
-/** Removes the browser's Download, Cast and "Save video as", which would skip verification. */
-function configureVideoElement(element: HTMLVideoElement): void {
-  element.setAttribute('controlslist', 'nodownload noremoteplayback');
-  element.disableRemotePlayback = true;
-  element.oncontextmenu = (event) => event.preventDefault();
-  // In a browser, `player.play()` has no effect before the element is mounted. If playback is
-  // refused, the play button remains.
-  element.play().catch(noop);
-}
-
 export function ClipVideo({ uri, onError }: { uri: string; onError(): void }) {
   const styles = useStyles();
+  const { htmlDocument } = usePlatform();
   const height = useWindowDimensions().height * HEIGHT_TO_WINDOW_RATIO;
   const viewRef = useRef<VideoView>(null);
   const player = useVideoPlayer(uri, (newPlayer) => {
@@ -35,8 +26,8 @@ export function ClipVideo({ uri, onError }: { uri: string; onError(): void }) {
     if (status === 'error') onError();
   });
   useEffect(() => {
-    if (Platform.OS === 'web') configureVideoElement(viewRef.current?.nativeRef.current);
-  }, []);
+    htmlDocument?.configureVideoElement(viewRef.current?.nativeRef.current);
+  }, [htmlDocument]);
 
   return (
     <View testID="clip-video" style={[styles.frame, { height }]}>

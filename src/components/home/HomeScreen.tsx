@@ -45,7 +45,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const { settings, updateSettings, hasSaveFailed } = useSettings();
   const hasLiveSession = useLiveSession('id') !== undefined;
-  const isFocused = useIsFocused();
+  const isScreenFocused = useIsFocused();
 
   return (
     <Screen
@@ -107,7 +107,7 @@ export function HomeScreen() {
         )}
         <FadeInView>
           {/* Home stays mounted below Session, where a second timer would only cost battery. */}
-          <TodayCard>{hasLiveSession && isFocused && <LiveSessionStatus />}</TodayCard>
+          <TodayCard>{hasLiveSession && isScreenFocused && <LiveSessionStatus />}</TodayCard>
         </FadeInView>
         <Section index={1} title={t('home.recentSessions')}>
           <RecentSessions />

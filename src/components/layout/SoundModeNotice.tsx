@@ -13,12 +13,12 @@ export function SoundModeNotice({ style }: Pick<ViewProps, 'style'>) {
   const { ringer } = usePlatform();
   const { soundMode } = useServices();
   const refusal = useStore(soundMode.store, (state) => state.refusal);
-  const isFocused = useIsFocused();
+  const isScreenFocused = useIsFocused();
   const openSettings = useMutation({
     mutationFn: async () => ringer?.openPolicyAccessSettings(),
     onSuccess: () => soundMode.dismissRefusal(),
   });
-  if (!refusal || !isFocused) return null;
+  if (!refusal || !isScreenFocused) return null;
 
   return (
     <View style={style}>

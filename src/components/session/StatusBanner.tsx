@@ -18,7 +18,7 @@ const DISPLAY_LETTER_WIDTH = 19;
 export function StatusBanner({ state }: { state: BannerState }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isFocused = useIsFocused();
+  const isScreenFocused = useIsFocused();
   const textWidth = useWindowDimensions().width - ICON_AREA_WIDTH;
   const unfocusedCause = useLiveSession('unfocusedCause');
   const { icon, foreground } = BANNER_APPEARANCE[state];
@@ -31,7 +31,7 @@ export function StatusBanner({ state }: { state: BannerState }) {
 
   return (
     <View style={styles.header}>
-      {isFocused && foreground !== 'text' && (
+      {isScreenFocused && foreground !== 'text' && (
         <StatusBar style={colors[foreground] === colors.onAccent ? 'dark' : 'light'} />
       )}
       <Icon name={icon} size={36} color={foreground} />

@@ -1,5 +1,5 @@
 import type { ComponentProps, KeyboardEvent } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { ignoreRepeatedTaps } from '../../utils/doubleTap';
 
@@ -19,7 +19,7 @@ export function AppPressable({ onPress, ...props }: ComponentProps<typeof Pressa
   return (
     <Pressable
       {...props}
-      {...(Platform.OS === 'web' && isCheckable && SPACE_KEY_PROPS)}
+      {...(isCheckable && SPACE_KEY_PROPS)}
       onPress={ignoreRepeatedTaps(onPress)}
     />
   );

@@ -7,7 +7,7 @@ import { TEXT_VARIANTS, type TextVariant } from '../../design/typography';
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({

@@ -9,11 +9,10 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress(): void;
-  isDestructive?: boolean;
   testID?: string;
 }
 
-export function IconButton({ icon, label, onPress, isDestructive, testID }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, testID }: IconButtonProps) {
   const styles = useStyles();
   return (
     <SpringPressable
@@ -22,7 +21,7 @@ export function IconButton({ icon, label, onPress, isDestructive, testID }: Icon
       testID={testID}
       style={styles.button}
     >
-      <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'text'} />
+      <Icon name={icon} size={22} color="text" />
     </SpringPressable>
   );
 }

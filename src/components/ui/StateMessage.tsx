@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName, Tint } from '../../design/appearance';
 import { SPACING } from '../../design/theme';
 import { AppText } from './AppText';
-import { Button, ButtonRow } from './Button';
+import { ButtonRow } from './Button';
 import { IconTile } from './IconTile';
 
 interface StateMessageProps extends PropsWithChildren {
@@ -45,33 +45,6 @@ export function LoadingIndicator() {
       color={useTheme().colors.accent}
       style={styles.container}
     />
-  );
-}
-
-interface QueryFallbackProps {
-  query: { isError: boolean; refetch(): unknown };
-}
-
-/** Stands in for data that is still loading or has failed to load. */
-export function QueryFallback({ query }: QueryFallbackProps) {
-  const { t } = useTranslation();
-  if (!query.isError) return <LoadingIndicator />;
-  return (
-    <StateMessage
-      icon="alert-circle-outline"
-      tint="danger"
-      title={t('errors.loadTitle')}
-      message={t('errors.loadMessage')}
-      testID="load-failure"
-    >
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('common.retry')}
-        onPress={query.refetch}
-        testID="retry-load-button"
-      />
-    </StateMessage>
   );
 }
 
