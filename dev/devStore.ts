@@ -10,14 +10,14 @@ import type {
 } from '../src/ports/device';
 import type { SceneName } from './camera/scenes';
 
-export type CameraSource = 'webcam' | 'script';
+export type CameraSourceName = 'webcam' | 'script';
 export type SceneSelection = 'automatic' | 'camera_lost' | SceneName;
 
 /** The state of the simulated phone. The toolbar and the stand-ins both read and write it. */
 export interface DevState {
   hasWebcam: boolean;
   /** Null until a source is picked in the toolbar. */
-  selectedCameraSource: CameraSource | null;
+  selectedCameraSource: CameraSourceName | null;
   sceneSelection: SceneSelection;
   isCameraOpen: boolean;
   isStorageLow: boolean;
@@ -70,7 +70,7 @@ export const devStore = createStore<DevState>()(
   }),
 );
 
-export function getCameraSource({ selectedCameraSource, hasWebcam }: DevState): CameraSource {
+export function getCameraSource({ selectedCameraSource, hasWebcam }: DevState): CameraSourceName {
   return selectedCameraSource ?? (hasWebcam ? 'webcam' : 'script');
 }
 

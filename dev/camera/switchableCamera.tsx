@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { FaceAnalyzer } from '../../src/ports/camera';
 import type { Webcam } from '../../src/web/camera/createWebcam';
-import { devStore, getCameraSource, type CameraSource } from '../devStore';
+import { devStore, getCameraSource, type CameraSourceName } from '../devStore';
 
 async function detectWebcam() {
   const devices = await navigator.mediaDevices.enumerateDevices();
@@ -10,7 +10,7 @@ async function detectWebcam() {
 }
 
 /** Delegates to the source picked in the toolbar, and hands an open camera over on a change. */
-export function createSwitchableCamera(cameras: Record<CameraSource, Webcam>): Webcam {
+export function createSwitchableCamera(cameras: Record<CameraSourceName, Webcam>): Webcam {
   const webcamDetection = detectWebcam().catch(() => {});
   let startArguments: Parameters<FaceAnalyzer['start']> | null = null;
 
