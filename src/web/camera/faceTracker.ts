@@ -39,7 +39,7 @@ export class FaceTracker {
   private idleFrameCount = 0;
   private scanBrightness = 0;
   private frameCount = 0;
-  private tileCount = 0;
+  private nextTileIndex = 0;
   /** The faces that were last seen beside the tracked one. */
   private bystanders: Region[] = [];
   /** A bystander is tracked only until a face of similar size appears. */
@@ -84,7 +84,7 @@ export class FaceTracker {
   private async scanTile(frameSize: FrameSize, analyzeRegion: AnalyzeRegion) {
     if ((this.lastFace?.measurement.sizeRatio ?? 0) >= MIN_UNMAGNIFIED_SIZE_RATIO) return [];
     const tiles = getSearchTiles(frameSize);
-    return (await analyzeRegion('scanner', tiles[this.tileCount++ % tiles.length]!)).faces;
+    return (await analyzeRegion('scanner', tiles[this.nextTileIndex++ % tiles.length]!)).faces;
   }
 
   /** Returns the face that should replace `trackedFace`, if any. */

@@ -25,11 +25,20 @@ export function spawnModelWorker(role: ModelRole): ModelWorker {
     abortController.abort(new Error(`The ${role} worker failed: ${event.message ?? 'not loaded'}`));
   });
 
-  const callOptions = { milliseconds: CALL_TIMEOUT_MS, signal };
+  function applyTimeout<Result>(
+    callName: keyof WorkerApi,
+    call: Promise<Result>,
+    milliseconds = CALL_TIMEOUT_MS,
+  ) {
+    const message = `${callName} of the ${role} worker timed out after ${milliseconds} ms.`;
+    return pTimeout(call, { milliseconds, message, signal });
+  }
+
   return {
-    loaded: pTimeout(remote.loadModel(role), { milliseconds: LOAD_TIMEOUT_MS, signal }),
-    analyzeRegion: (frame, region) => pTimeout(remote.analyzeRegion(frame, region), callOptions),
-    sleep: (durationMs) => pTimeout(remote.sleep(durationMs), callOptions),
+    loaded: applyTimeout('loadModel', remote.loadModel(role), LOAD_TIMEOUT_MS),
+    analyzeRegion: (frame, region) =>
+      applyTimeout('analyzeRegion', remote.analyzeRegion(frame, region)),
+    sleep: (durationMs) => applyTimeout('sleep', remote.sleep(durationMs)),
     terminate() {
       worker.terminate();
       abortController.abort();

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { AppLifecycle, WakeLocks } from '../../ports/device';
 
 export function createWakeLocks(lifecycle: AppLifecycle): WakeLocks {
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
   let shouldKeepScreenOn = false;
   let sentinel: WakeLockSentinel | null = null;
 
@@ -16,12 +16,12 @@ export function createWakeLocks(lifecycle: AppLifecycle): WakeLocks {
   }
 
   // The browser releases the lock of a hidden tab. It may refuse a new one, as on a low battery.
-  lifecycle.subscribe(() => void runExclusively(applyWakeState).catch(() => {}));
+  lifecycle.subscribe(() => void runExclusive(applyWakeState).catch(() => {}));
 
   return {
     setWakeState({ keepScreenOn }) {
       shouldKeepScreenOn = keepScreenOn;
-      return runExclusively(applyWakeState);
+      return runExclusive(applyWakeState);
     },
   };
 }

@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit/promise';
+
 import type { ModelWorker } from '../modelWorker';
 import type { DetectedFace, RegionAnalysis } from '../regionAnalysis';
 
@@ -19,7 +21,7 @@ export function createFakeWorker(loaded = Promise.resolve()): jest.Mocked<ModelW
   return {
     loaded,
     analyzeRegion: jest.fn().mockResolvedValue(ONE_FACE),
-    sleep: jest.fn((durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs))),
+    sleep: jest.fn((durationMs) => delay(durationMs)),
     terminate: jest.fn(),
   };
 }

@@ -19,7 +19,7 @@ interface EyeSegments {
 }
 
 export const CHEEK_TO_CHEEK: Segment = [234, 454];
-export const EYE_TO_EYE: Segment = [33, 263];
+const EYE_TO_EYE: Segment = [33, 263];
 export const FOREHEAD_TO_CHIN: Segment = [10, 152];
 // prettier-ignore
 export const RIGHT_EYE: EyeSegments = { corners: [33, 133], lids: [[160, 144], [159, 145], [158, 153]] };
@@ -27,8 +27,8 @@ export const RIGHT_EYE: EyeSegments = { corners: [33, 133], lids: [[160, 144], [
 export const LEFT_EYE: EyeSegments = { corners: [263, 362], lids: [[387, 373], [386, 374], [385, 380]] };
 
 /** Eye aspect ratios that map to the scores 0 and 1. The model never closes the lids fully. */
-export const CLOSED_EYE_ASPECT_RATIO = 0.09;
-export const WIDE_OPEN_EYE_ASPECT_RATIO = 0.39;
+const CLOSED_EYE_ASPECT_RATIO = 0.09;
+const WIDE_OPEN_EYE_ASPECT_RATIO = 0.39;
 
 function getVector(landmarks: Point[], [fromIndex, toIndex]: Segment): Point {
   const from = landmarks[fromIndex]!;

@@ -85,8 +85,7 @@ export async function loadFaceMeshModel(options: Options): Promise<FaceMeshModel
   // The library exports to the global object.
   const library = self as unknown as { FaceMesh: typeof FaceMesh };
   const faceMesh = new library.FaceMesh({ locateFile: (name) => ASSET_URLS[name] ?? name });
-  // `useCpuInference` is missing from the library's types.
-  faceMesh.setOptions({ ...options, useCpuInference: true } as Options);
+  faceMesh.setOptions(options);
 
   let faces: NormalizedLandmarkList[] | undefined;
   faceMesh.onResults(({ multiFaceLandmarks }) => {

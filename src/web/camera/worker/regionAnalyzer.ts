@@ -1,5 +1,3 @@
-import type { Options } from '@mediapipe/face_mesh';
-
 import type { ModelRole, RegionAnalysis } from '../regionAnalysis';
 import { CROP_FACE_HEIGHTS } from '../regions';
 import type { Region } from '../regions';
@@ -8,6 +6,7 @@ import { loadFaceMeshModel } from './faceMeshModel';
 import { ImageEnhancer } from './imageEnhancer';
 import { areEyesReadable, getImageQuality, type ImageQuality } from './imageQuality';
 import { getImageStatistics } from './imageStatistics';
+import { MODEL_OPTIONS } from './modelOptions';
 import { createRegionReader } from './regionReader';
 
 export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<RegionAnalysis>;
@@ -16,26 +15,17 @@ export type RegionAnalyzer = (frame: VideoFrame, region: Region) => Promise<Regi
 const INPUT_SIZE_PIXELS = 256;
 /** Side of the square that holds only skin and features, in face heights. */
 const INNER_FACE_RATIO = 0.6;
-/** The default of 0.5 drops a bowed or turned head, which the detector then cannot find again. */
-const MIN_TRACKING_CONFIDENCE = 0.1;
 const UNKNOWN_EYES = { leftEyeOpen: undefined, rightEyeOpen: undefined };
 
-/** `meteredSize` is the side of the central area that is measured, as a fraction of the input. */
-const ROLE_SETTINGS: Record<ModelRole, { options: Options; meteredSize: number }> = {
-  tracker: {
-    options: {
-      maxNumFaces: 1,
-      refineLandmarks: true,
-      minTrackingConfidence: MIN_TRACKING_CONFIDENCE,
-    },
-    meteredSize: INNER_FACE_RATIO / CROP_FACE_HEIGHTS,
-  },
-  scanner: { options: { maxNumFaces: 4, refineLandmarks: false }, meteredSize: 1 },
+/** Side of the central area that is measured, as a fraction of the input. */
+const METERED_SIZES: Record<ModelRole, number> = {
+  tracker: INNER_FACE_RATIO / CROP_FACE_HEIGHTS,
+  scanner: 1,
 };
 
 export async function loadRegionAnalyzer(role: ModelRole): Promise<RegionAnalyzer> {
-  const { options, meteredSize } = ROLE_SETTINGS[role];
-  const findLandmarks = await loadFaceMeshModel(options);
+  const meteredSize = METERED_SIZES[role];
+  const findLandmarks = await loadFaceMeshModel(MODEL_OPTIONS[role]);
   const readRegion = createRegionReader(INPUT_SIZE_PIXELS);
   const input = new ImageData(INPUT_SIZE_PIXELS, INPUT_SIZE_PIXELS);
   const enhancer = new ImageEnhancer(role === 'tracker');
