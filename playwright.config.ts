@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getChromiumPath } from './tools/chromium';
+import { getChromiumPath, PHONE_VIEWPORT } from './tools/chromium';
 
 /** Set DEV_SERVER_URL to test against a running `npm run dev`; otherwise `webServer` sets it. */
 const devServerUrl = process.env.DEV_SERVER_URL;
@@ -23,7 +23,7 @@ export default defineConfig({
         timeout: 120_000,
       },
   use: {
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -1,14 +1,17 @@
-import { mkdtempSync, rmSync, existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
-import which from 'which';
 
 import { getChromiumPath } from '../tools/chromium';
-import { startStaticServer } from '../tools/staticServer';
-import { exportWebBuild } from '../tools/webBuild';
+import { assertFfmpegInstalled } from '../tools/ffmpeg';
+import {
+  COMMON_OPTIONS,
+  createTemporaryDirectory,
+  parseCommonOptions,
+  runCommand,
+  serveWebBuild,
+} from '../tools/footageCommand';
 import { observeScenario } from './observeScenario';
 import { formatResult, formatSummary, hasPassed, type ScenarioResult } from './report';
 import { loadScenarios, type Scenario } from './scenarios';
@@ -25,30 +28,22 @@ Plays each video in DIRECTORY/scenarios.json as the webcam of the production bro
   --build DIRECTORY      Use this web export instead of building one.`;
 
 function parseOptions() {
-  const { values, positionals } = parseArgs({
+  const parsedArguments = parseArgs({
     allowPositionals: true,
     options: {
       scenario: { type: 'string', multiple: true, default: [] },
       concurrency: { type: 'string', default: '1' },
-      build: { type: 'string' },
-      help: { type: 'boolean' },
+      ...COMMON_OPTIONS,
     },
   });
-  if (values.help) {
-    console.log(USAGE);
-    process.exit(0);
-  }
-  const [footageDirectory] = positionals;
-  if (!footageDirectory || positionals.length > 1) throw new Error(USAGE);
+  const commonOptions = parseCommonOptions(parsedArguments, USAGE);
+  const { values } = parsedArguments;
   const concurrency = Number(values.concurrency);
   if (!Number.isInteger(concurrency) || concurrency < 1) {
     throw new Error(`--concurrency must be a positive integer, not "${values.concurrency}".`);
   }
-  if (values.build !== undefined && !existsSync(path.join(values.build, 'index.html'))) {
-    throw new Error(`--build "${values.build}" has no index.html. Run: npm run build:web`);
-  }
   const scenarioIds = values.scenario.flatMap((list) => list.split(','));
-  return { footageDirectory, scenarioIds, concurrency, buildDirectory: values.build };
+  return { ...commonOptions, scenarioIds, concurrency };
 }
 
 async function evaluateScenario(
@@ -71,16 +66,11 @@ async function evaluateScenario(
 async function runEvaluation(): Promise<boolean> {
   const { footageDirectory, scenarioIds, concurrency, buildDirectory } = parseOptions();
   const scenarios = loadScenarios(footageDirectory, scenarioIds);
-  if (!which.sync('ffmpeg', { nothrow: true })) throw new Error('No "ffmpeg" on PATH. Install it.');
+  assertFfmpegInstalled();
   console.log(`Scenarios: ${scenarios.length}, played in real time in ${getChromiumPath()}\n`);
-  if (!buildDirectory) exportWebBuild(DEFAULT_BUILD_DIRECTORY);
 
-  // Uncompressed video takes 7 MB a second, so it is removed after an interrupt too.
-  const videoDirectory = mkdtempSync(path.join(tmpdir(), 'hotalumi-evaluation-'));
-  process.once('exit', () => rmSync(videoDirectory, { recursive: true, force: true }));
-  process.once('SIGINT', () => process.exit(130));
-
-  const server = await startStaticServer(buildDirectory ?? DEFAULT_BUILD_DIRECTORY);
+  const videoDirectory = createTemporaryDirectory('hotalumi-evaluation-');
+  const server = await serveWebBuild(buildDirectory, DEFAULT_BUILD_DIRECTORY);
   const results = await pLimit(concurrency).map(scenarios, async (scenario, index) => {
     const y4mPath = path.join(videoDirectory, `${index}.y4m`);
     const result = await evaluateScenario(scenario, y4mPath, server.url);
@@ -93,10 +83,4 @@ async function runEvaluation(): Promise<boolean> {
   return results.every(hasPassed);
 }
 
-runEvaluation().then(
-  (hasAllPassed) => (process.exitCode = hasAllPassed ? 0 : 1),
-  (error: Error) => {
-    console.error(error.message);
-    process.exitCode = 2;
-  },
-);
+runCommand(runEvaluation);

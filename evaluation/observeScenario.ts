@@ -3,8 +3,9 @@ import { delay, minBy } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 
 import type { Clip } from '../src/domain/records';
-import { getChromiumPath, getFakeWebcamArguments } from '../tools/chromium';
+import { getChromiumPath, getFakeWebcamArguments, PHONE_VIEWPORT } from '../tools/chromium';
 import { expectClipPlays, openClip } from '../tools/clipSteps';
+import { listExternalUrls, recordRequestUrls } from '../tools/requestLog';
 import { readLatestSession } from '../tools/storedData';
 import {
   beginSession,
@@ -19,7 +20,6 @@ import type { Scenario } from './scenarios';
 import type { Observation, RecordedClip } from './scoring';
 import { readTimecode } from './timecode';
 
-const VIEWPORT = { width: 390, height: 844 };
 const SAMPLE_INTERVAL_MS = 200;
 /** Finish is pressed this long before the end, because the fake webcam loops. */
 const FINISH_MARGIN_MS = 1_000;
@@ -88,9 +88,7 @@ async function observeSession(
   appUrl: string,
   scenario: Scenario,
 ): Promise<Observation> {
-  const requestedUrls: string[] = [];
-  page.context().on('request', (request) => requestedUrls.push(request.url()));
-  page.on('websocket', (socket) => requestedUrls.push(socket.url()));
+  const requestUrls = recordRequestUrls(page.context());
 
   // The first visit to Setup loads the model. Reopening the camera restarts the video, so a slow
   // load does not use up the footage that is meant for calibration.
@@ -117,9 +115,7 @@ async function observeSession(
     clips: await inspectClips(page, clips),
     setupIssue: setupSample.issue,
     sessionIssues: sessionSamples,
-    externalUrls: requestedUrls.filter(
-      (url) => !url.startsWith('data:') && new URL(url).origin !== appUrl,
-    ),
+    externalUrls: listExternalUrls(requestUrls, appUrl),
   };
 }
 
@@ -135,7 +131,7 @@ export async function observeScenario(
   });
   try {
     const page = await browser.newPage({
-      viewport: VIEWPORT,
+      viewport: PHONE_VIEWPORT,
       locale: 'en-US',
       reducedMotion: 'reduce',
     });

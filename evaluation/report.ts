@@ -1,7 +1,8 @@
 import { compact, sumBy, uniq } from 'es-toolkit';
 
+import { BUCKET_KEYS } from '../src/domain/totals';
 import { TIERS, type Scenario, type Tier } from './scenarios';
-import { BUCKET_KEYS, type Observation, type Score } from './scoring';
+import type { Observation, Score } from './scoring';
 
 interface ScoredResult {
   scenario: Scenario;
@@ -58,7 +59,7 @@ function formatComparison({ observation, score }: ScoredResult): string[] {
       ),
     ),
     ...score.falseClips.map((clip) => formatRow(clip.reason, 'none', formatInterval(clip))),
-    ...BUCKET_KEYS.map((key) =>
+    ...Object.values(BUCKET_KEYS).map((key) =>
       formatRow(
         key.replace(/Ms$/, ''),
         formatSeconds(score.expectedTotals[key]),
@@ -86,7 +87,7 @@ function formatTierSummary(tier: Tier, results: ScenarioResult[]): string {
     recorded ? recorded.startMs - expected.startMs : [],
   );
   const bucketErrorsMs = scoredResults.flatMap(({ observation, score }) =>
-    BUCKET_KEYS.map((key) => observation.totals[key] - score.expectedTotals[key]),
+    Object.values(BUCKET_KEYS).map((key) => observation.totals[key] - score.expectedTotals[key]),
   );
   const formatLargest = (errorsMs: number[]) =>
     errorsMs.length > 0 ? `${formatSeconds(Math.max(...errorsMs.map(Math.abs)))} s` : 'none';

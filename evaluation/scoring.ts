@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 
 import type { Buckets, ClipReason } from '../src/domain/records';
+import { BUCKET_KEYS } from '../src/domain/totals';
 import type { ExpectedClip, Scenario, Tier } from './scenarios';
 
 export interface RecordedClip {
@@ -31,8 +32,6 @@ export interface Score {
   /** Empty if the scenario passes. */
   failures: string[];
 }
-
-export const BUCKET_KEYS = ['focusedMs', 'unfocusedMs', 'unmeasurableMs'] as const;
 
 const TOLERANCES: Record<Tier, { clipStartMs: number; bucketMs: number }> = {
   standard: { clipStartMs: 600, bucketMs: 1_500 },
@@ -85,7 +84,7 @@ export function scoreScenario(scenario: Scenario, observation: Observation): Sco
     ...scenario.expectedTotals,
     focusedMs: scenario.expectedTotals.focusedMs - uncoveredMs,
   };
-  for (const key of BUCKET_KEYS) {
+  for (const key of Object.values(BUCKET_KEYS)) {
     if (Math.abs(totals[key] - expectedTotals[key]) > bucketMs) {
       failures.push(`${key} is ${totals[key]}, not within ${bucketMs} of ${expectedTotals[key]}`);
     }

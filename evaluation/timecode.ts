@@ -1,6 +1,6 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import type { Locator } from '@playwright/test';
+
+import { convertVideo } from '../tools/ffmpeg';
 
 /** A row of black and white cells in the bottom left corner, least significant bit first. */
 const TIMECODE = { bitCount: 18, cellPixels: 8, unitMs: 10 };
@@ -20,18 +20,7 @@ export async function writeTimecodedVideo(sourcePath: string, y4mPath: string): 
     `[copy]crop=${bitCount * cellPixels}:${cellPixels},geq=lum='255*${bitExpression}':cb=128:cr=128[timecode]`,
     '[picture][timecode]overlay=0:H-h',
   ].join(';');
-  const ffmpegArguments = [
-    '-v',
-    'error',
-    '-i',
-    sourcePath,
-    '-filter_complex',
-    filterGraph,
-    y4mPath,
-  ];
-  await promisify(execFile)('ffmpeg', ffmpegArguments).catch(({ stderr }: { stderr: string }) => {
-    throw new Error(`ffmpeg cannot convert "${sourcePath}": ${stderr.trim()}`);
-  });
+  await convertVideo(sourcePath, ['-filter_complex', filterGraph, y4mPath]);
 }
 
 /** Returns the source position of the frame that `video` shows, and the time of the reading. */

@@ -1,5 +1,7 @@
 import which from 'which';
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 /** Returns `CHROMIUM_PATH` if it is set, else the `chromium` on PATH. */
 export function getChromiumPath(): string {
   const chromiumPath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });

@@ -2,10 +2,12 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import which from 'which';
 
 import { startStaticServer } from './staticServer';
 import { exportWebBuild } from './webBuild';
+
+/** npm repeats an interrupt, and tsx kills a process that is too busy to acknowledge it. */
+const INTERRUPT_DELAY_MS = 200;
 
 export const COMMON_OPTIONS = { build: { type: 'string' }, help: { type: 'boolean' } } as const;
 
@@ -26,10 +28,6 @@ export function parseCommonOptions(
   return { footageDirectory, buildDirectory: values.build };
 }
 
-export function assertFfmpegInstalled(): void {
-  if (!which.sync('ffmpeg', { nothrow: true })) throw new Error('No "ffmpeg" on PATH. Install it.');
-}
-
 /** Serves `buildDirectory`, or else a new export in `outputDirectory`. */
 export function serveWebBuild(buildDirectory: string | undefined, outputDirectory: string) {
   if (!buildDirectory) exportWebBuild(outputDirectory);
@@ -40,7 +38,7 @@ export function serveWebBuild(buildDirectory: string | undefined, outputDirector
 export function createTemporaryDirectory(prefix: string): string {
   const directory = mkdtempSync(path.join(tmpdir(), prefix));
   process.once('exit', () => rmSync(directory, { recursive: true, force: true }));
-  process.once('SIGINT', () => process.exit(130));
+  process.on('SIGINT', () => setTimeout(() => process.exit(130), INTERRUPT_DELAY_MS));
   return directory;
 }
 

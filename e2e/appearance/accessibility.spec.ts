@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 
 import { MIN_TOUCH_TARGET } from '../../src/design/theme';
 import { openClip } from '../../tools/clipSteps';
-import { hideToolbar, pressToolbarControl } from '../../tools/devToolbarSteps';
 import {
   beginSession,
   calibratePosture,
@@ -11,6 +10,7 @@ import {
   openSetup,
   pressControl,
 } from '../../tools/studySteps';
+import { hideToolbar, pressToolbarControl } from '../support/devToolbarSteps';
 import { expect, test } from '../support/fixtures';
 
 /** The row around a native switch is its touch target. */

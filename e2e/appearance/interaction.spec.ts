@@ -2,7 +2,6 @@ import type { Locator } from '@playwright/test';
 
 import { SAMPLE_SESSIONS } from '../../dev/sampleSessions';
 import { openClip } from '../../tools/clipSteps';
-import { loadSampleHistory } from '../../tools/devToolbarSteps';
 import {
   calibratePosture,
   getVisibleByTestId,
@@ -10,6 +9,7 @@ import {
   openSetup,
   pressControl,
 } from '../../tools/studySteps';
+import { loadSampleHistory } from '../support/devToolbarSteps';
 import { expect, test } from '../support/fixtures';
 
 function swipeLeft(row: Locator): Promise<void> {

@@ -1,8 +1,8 @@
 import { expectAllClipsPlay } from '../../tools/clipSteps';
+import { expectBucketsSumToTotal } from '../../tools/sessionSteps';
 import { readLatestSession } from '../../tools/storedData';
 import { finishSession, launchApp, startSession } from '../../tools/studySteps';
 import { expect, test } from '../support/fixtures';
-import { expectBucketsSumToTotal } from '../support/sessionSteps';
 
 const SCRIPT_DEADLINE_MS = 90_000;
 

@@ -1,6 +1,6 @@
 import { SAMPLE_SESSIONS } from '../../dev/sampleSessions';
 import { expectClipPlays, openClip } from '../../tools/clipSteps';
-import { loadSampleHistory, pressToolbarControl } from '../../tools/devToolbarSteps';
+import { expectStatus } from '../../tools/sessionSteps';
 import { readStoredSessions } from '../../tools/storedData';
 import {
   finishSession,
@@ -9,8 +9,8 @@ import {
   pressControl,
   startSession,
 } from '../../tools/studySteps';
+import { loadSampleHistory, pressToolbarControl } from '../support/devToolbarSteps';
 import { expect, test } from '../support/fixtures';
-import { expectStatus } from '../support/sessionSteps';
 
 test.use({ viewport: { width: 360, height: 640 } });
 test.beforeEach(({ page }) => launchApp(page));

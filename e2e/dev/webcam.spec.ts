@@ -1,10 +1,10 @@
 import { expectAllClipsPlay } from '../../tools/clipSteps';
-import { pressToolbarControl } from '../../tools/devToolbarSteps';
+import { expectRecording, expectStatus, waitForTimerAdvance } from '../../tools/sessionSteps';
 import { readLatestSession } from '../../tools/storedData';
 import { finishSession, launchApp, startSession } from '../../tools/studySteps';
 import { expectLiveTrackCount } from '../support/contextAudit';
+import { pressToolbarControl } from '../support/devToolbarSteps';
 import { expect } from '../support/fixtures';
-import { expectRecording, expectStatus, waitForTimerAdvance } from '../support/sessionSteps';
 import { webcamTest as test } from '../support/webcamFixtures';
 
 test('with a webcam, the dev entry analyses and records it until the script is picked', async ({

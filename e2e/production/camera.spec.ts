@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { expectStatus } from '../../tools/sessionSteps';
 import {
   finishSession,
   getVisibleByTestId,
@@ -10,7 +11,6 @@ import {
 } from '../../tools/studySteps';
 import { expectLiveTrackCount } from '../support/contextAudit';
 import { expect } from '../support/fixtures';
-import { expectStatus } from '../support/sessionSteps';
 import { productionTest as test } from '../support/webcamFixtures';
 
 test.beforeEach(({ page }) => launchApp(page));

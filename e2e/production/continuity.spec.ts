@@ -2,6 +2,13 @@ import type { Page as PuppeteerPage } from 'puppeteer-core';
 
 import { SAVE_INTERVAL_MS } from '../../src/domain/thresholds';
 import { expectAllClipsPlay } from '../../tools/clipSteps';
+import {
+  expectBucketsSumToTotal,
+  expectRecording,
+  expectStatus,
+  readTimerSeconds,
+  waitForTimerAdvance,
+} from '../../tools/sessionSteps';
 import { readLatestSession, readStoredSessions } from '../../tools/storedData';
 import {
   calibratePosture,
@@ -14,13 +21,6 @@ import {
 import { processTest as test } from '../support/chromiumProcess';
 import { expectWakeLockCount } from '../support/contextAudit';
 import { expect } from '../support/fixtures';
-import {
-  expectBucketsSumToTotal,
-  expectRecording,
-  expectStatus,
-  readTimerSeconds,
-  waitForTimerAdvance,
-} from '../support/sessionSteps';
 
 const MAX_LOST_VIDEO_MS = 2_000;
 

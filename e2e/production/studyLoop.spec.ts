@@ -3,15 +3,15 @@ import type { Page } from '@playwright/test';
 import type { ClipReason } from '../../src/domain/records';
 import { FRAME_JITTER_MS } from '../../src/domain/thresholds';
 import { expectAllClipsPlay } from '../../tools/clipSteps';
-import { readLatestSession } from '../../tools/storedData';
-import { finishSession, getVisibleByTestId, launchApp, startSession } from '../../tools/studySteps';
-import { expect } from '../support/fixtures';
 import {
   expectBucketsSumToTotal,
   expectRecording,
   expectStatus,
   waitForTimerAdvance,
-} from '../support/sessionSteps';
+} from '../../tools/sessionSteps';
+import { readLatestSession } from '../../tools/storedData';
+import { finishSession, getVisibleByTestId, launchApp, startSession } from '../../tools/studySteps';
+import { expect } from '../support/fixtures';
 import { productionTest as test } from '../support/webcamFixtures';
 
 test.beforeEach(async ({ page }) => {

@@ -1,5 +1,7 @@
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { listExternalUrls, recordRequestUrls } from '../../tools/requestLog';
+
 declare global {
   interface Window {
     capturedTracks: MediaStreamTrack[];
@@ -55,15 +57,11 @@ function observeDeviceCalls() {
 
 export async function startAudit(context: BrowserContext): Promise<ContextAudit> {
   const audit: ContextAudit = {
-    requestUrls: [],
+    requestUrls: recordRequestUrls(context),
     consoleProblems: [],
     soundUses: [],
     expectedProblems: [],
   };
-  context.on('request', (request) => audit.requestUrls.push(request.url()));
-  context.on('page', (page) =>
-    page.on('websocket', (socket) => audit.requestUrls.push(socket.url())),
-  );
   context.on('weberror', (webError) => audit.consoleProblems.push(String(webError.error())));
   context.on('console', (message) => {
     if (['warning', 'error'].includes(message.type())) audit.consoleProblems.push(message.text());
@@ -74,10 +72,8 @@ export async function startAudit(context: BrowserContext): Promise<ContextAudit>
 }
 
 export function expectCleanAudit(audit: ContextAudit, appUrl: string): void {
-  // `blob:` and `data:` URLs have no host.
-  const ownHosts = ['', new URL(appUrl).host];
   expect({
-    externalUrls: audit.requestUrls.filter((url) => !ownHosts.includes(new URL(url).host)),
+    externalUrls: listExternalUrls(audit.requestUrls, appUrl),
     soundUses: audit.soundUses,
     consoleProblems: audit.consoleProblems.filter(
       (problem) => !audit.expectedProblems.some((pattern) => pattern.test(problem)),

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Totals } from '../../src/domain/records';
-import { sumBuckets } from '../../src/domain/totals';
-import { getVisibleByTestId } from '../../tools/studySteps';
+import type { Totals } from '../src/domain/records';
+import { sumBuckets } from '../src/domain/totals';
+import { getVisibleByTestId } from './studySteps';
 
 export async function expectStatus(page: Page, text: string): Promise<void> {
   await expect(getVisibleByTestId(page, 'status-banner')).toContainText(text);
