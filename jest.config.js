@@ -17,6 +17,7 @@ const sharedOptions = {
 };
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {
