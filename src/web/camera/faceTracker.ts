@@ -8,16 +8,14 @@ import type { FrameSize, Region } from './regions';
 /** Runs a model on a region of the current camera frame. */
 export type AnalyzeRegion = (role: ModelRole, region: Region) => Promise<RegionAnalysis>;
 
+type SearchArea = 'picture' | 'crop' | 'tile';
+
 /** Frames between scans of the whole picture for a face larger than the tracked one. */
 export const SCAN_INTERVAL_FRAME_COUNT = 15;
 /** Frames for which the tracked face must be missing before a bystander replaces it. */
 export const BYSTANDER_DELAY_FRAME_COUNT = 10;
-/** Frames after a loss or a movement that each search the last crop and a tile, besides the picture. */
+/** Frames after a loss that search every area. Each later frame searches one, which bounds the cost. */
 export const FULL_SEARCH_FRAME_COUNT = 10;
-/** Afterwards, frames between searches of the last crop, and between searches of a tile. */
-export const SEARCH_INTERVAL_FRAME_COUNT = 5;
-/** A larger relative change of brightness between two scans counts as movement. */
-const MOVEMENT_BRIGHTNESS_RATIO = 0.01;
 /** Faces whose heights differ by less than this factor count as equally large. */
 const SIMILAR_SIZE_FACTOR = 1.25;
 /**
@@ -35,8 +33,6 @@ export class FaceTracker {
   private crop: Region | undefined;
   private lastFace: DetectedFace | undefined;
   private missedFrameCount = 0;
-  /** Consecutive frames with neither a face nor movement. */
-  private idleFrameCount = 0;
   private scanBrightness = 0;
   private frameCount = 0;
   private nextTileIndex = 0;
@@ -47,29 +43,35 @@ export class FaceTracker {
 
   async analyzeFrame(frameSize: FrameSize, analyzeRegion: AnalyzeRegion): Promise<AnalyzedFrame> {
     this.frameCount += 1;
-    const isFullSearch =
-      this.idleFrameCount < FULL_SEARCH_FRAME_COUNT ||
-      this.idleFrameCount % SEARCH_INTERVAL_FRAME_COUNT === 0;
+    const areas = this.getSearchAreas();
     let face =
-      isFullSearch && this.crop ? await this.measureCrop(this.crop, analyzeRegion) : undefined;
-    let hasMovement = false;
+      areas.includes('crop') && this.crop
+        ? await this.measureCrop(this.crop, analyzeRegion)
+        : undefined;
 
     if (!face || this.frameCount % SCAN_INTERVAL_FRAME_COUNT === 0) {
-      const scan = await analyzeRegion('scanner', getFrameRegion(frameSize));
-      const brightnessChange = Math.abs(scan.brightness - this.scanBrightness);
-      hasMovement = brightnessChange > scan.brightness * MOVEMENT_BRIGHTNESS_RATIO;
-      this.scanBrightness = scan.brightness;
-      const needsTile = isFullSearch && !face && scan.faces.length === 0;
-      const candidates = needsTile ? await this.scanTile(frameSize, analyzeRegion) : scan.faces;
+      let candidates = areas.includes('picture')
+        ? await this.scanPicture(frameSize, analyzeRegion)
+        : [];
+      if (!face && candidates.length === 0 && areas.includes('tile')) {
+        candidates = await this.scanTile(frameSize, analyzeRegion);
+      }
       const regions = candidates.map((candidate) => candidate.region);
       const target = face ? this.selectLargerFace(regions, face.region) : this.selectFace(regions);
       if (target) face = (await this.measureCrop(getFaceCrop(target), analyzeRegion)) ?? face;
     }
 
     this.missedFrameCount = face ? 0 : this.missedFrameCount + 1;
-    this.idleFrameCount = face || hasMovement ? 0 : this.idleFrameCount + 1;
     this.lastFace = face ?? this.lastFace;
     return { face: face?.measurement ?? null, brightness: face?.brightness ?? this.scanBrightness };
+  }
+
+  private getSearchAreas(): SearchArea[] {
+    const areas: SearchArea[] = this.crop ? ['picture', 'crop'] : ['picture'];
+    if ((this.lastFace?.measurement.sizeRatio ?? 0) < MIN_UNMAGNIFIED_SIZE_RATIO)
+      areas.push('tile');
+    const rotationIndex = this.missedFrameCount - FULL_SEARCH_FRAME_COUNT;
+    return rotationIndex < 0 ? areas : [areas[rotationIndex % areas.length]!];
   }
 
   /** Measures the face in `crop`, and keeps following it if there is one. */
@@ -81,8 +83,13 @@ export class FaceTracker {
     return face;
   }
 
+  private async scanPicture(frameSize: FrameSize, analyzeRegion: AnalyzeRegion) {
+    const { faces, brightness } = await analyzeRegion('scanner', getFrameRegion(frameSize));
+    this.scanBrightness = brightness;
+    return faces;
+  }
+
   private async scanTile(frameSize: FrameSize, analyzeRegion: AnalyzeRegion) {
-    if ((this.lastFace?.measurement.sizeRatio ?? 0) >= MIN_UNMAGNIFIED_SIZE_RATIO) return [];
     const tiles = getSearchTiles(frameSize);
     return (await analyzeRegion('scanner', tiles[this.nextTileIndex++ % tiles.length]!)).faces;
   }

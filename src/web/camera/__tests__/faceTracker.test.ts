@@ -6,13 +6,14 @@ import {
   FaceTracker,
   FULL_SEARCH_FRAME_COUNT,
   SCAN_INTERVAL_FRAME_COUNT,
-  SEARCH_INTERVAL_FRAME_COUNT,
 } from '../faceTracker';
 import type { DetectedFace, ModelRole } from '../regionAnalysis';
 import { getSearchTiles, type Region } from '../regions';
 import { buildFace, FRAME_SIZE } from './cameraFakes';
 
 const TILE_COUNT = getSearchTiles(FRAME_SIZE).length;
+/** The picture, the last crop and a tile. */
+const SEARCH_AREA_COUNT = 3;
 
 /** The fake model finds a face that is inside the region and at least 15% of its side. */
 function createScene() {
@@ -32,7 +33,7 @@ function createScene() {
   async function analyzeFrames(faces: DetectedFace[], frameCount = 1): Promise<AnalyzedFrame> {
     const frame = await tracker.analyzeFrame(FRAME_SIZE, async (role, region) => {
       roles.push(role);
-      return { faces: findFaces(faces, role, region), brightness: 0.1 + faces.length / 100 };
+      return { faces: findFaces(faces, role, region), brightness: 0.1 };
     });
     return frameCount > 1 ? analyzeFrames(faces, frameCount - 1) : frame;
   }
@@ -62,23 +63,26 @@ describe('FaceTracker', () => {
     expect(roles.filter((role) => role === 'scanner')).toHaveLength(1);
   });
 
-  it('searches less during a long absence, and still reports the return at once', async () => {
+  it('runs one inference per frame during a long absence', async () => {
     const { analyzeFrames, roles } = createScene();
-    const face = buildFace(320, 120);
-    await analyzeFrames([face]);
-    await analyzeFrames([], FULL_SEARCH_FRAME_COUNT + 1);
+    await analyzeFrames([buildFace(320, 120)]);
+    await analyzeFrames([], FULL_SEARCH_FRAME_COUNT);
     roles.length = 0;
-    await analyzeFrames([], SEARCH_INTERVAL_FRAME_COUNT);
-    expect(roles).toHaveLength(SEARCH_INTERVAL_FRAME_COUNT + 2);
-    expect((await analyzeFrames([face])).face).toBe(face.measurement);
+    await analyzeFrames([], 30);
+    expect(roles).toHaveLength(30);
   });
 
-  it('resumes the full search when a distant face changes the picture', async () => {
-    const { analyzeFrames } = createScene();
-    const distantFace = buildFace(320, 55);
-    await analyzeFrames([distantFace]);
-    await analyzeFrames([], FULL_SEARCH_FRAME_COUNT + 2);
-    expect((await analyzeFrames([distantFace], 2)).face).toBe(distantFace.measurement);
+  it.each([
+    ['a near face elsewhere', student, buildFace(520, 170)],
+    ['a distant face at its last position', buildFace(320, 55), buildFace(320, 55)],
+  ])('finds %s within three frames of its return', async (_description, face, returnedFace) => {
+    for (let frameOffset = 0; frameOffset < SEARCH_AREA_COUNT; frameOffset++) {
+      const { analyzeFrames } = createScene();
+      await analyzeFrames([face]);
+      await analyzeFrames([], FULL_SEARCH_FRAME_COUNT + frameOffset);
+      const frame = await analyzeFrames([returnedFace], SEARCH_AREA_COUNT);
+      expect(frame.face).toBe(returnedFace.measurement);
+    }
   });
 
   it('misses no frame when the face jumps out of the crop', async () => {
