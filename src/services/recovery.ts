@@ -25,15 +25,17 @@ export function createRecovery(
   const excludedIds = new Set<string>();
   let currentRun: Promise<void> | null = null;
 
+  function probeClip(filePath: string) {
+    const message = `probeClip("${filePath}") did not settle within ${PROBE_TIMEOUT_MS} ms.`;
+    return pTimeout(clipStorage.probeClip(filePath), { milliseconds: PROBE_TIMEOUT_MS, message });
+  }
+
   async function recoverSession(sessionId: string): Promise<void> {
     const [session] = await sessionRepository.readSessions([sessionId]);
     if (session && session.status !== 'finished') await sessionRepository.markInterrupted(session);
     const results = await Promise.allSettled(
       (await clipRepository.listPendingClips(sessionId)).map(async (clip) =>
-        clipRepository.finalizeClip(
-          clip,
-          await pTimeout(clipStorage.probeClip(clip.filePath), { milliseconds: PROBE_TIMEOUT_MS }),
-        ),
+        clipRepository.finalizeClip(clip, await probeClip(clip.filePath)),
       ),
     );
     const rejection = results.find((result) => result.status === 'rejected');
