@@ -19,8 +19,8 @@ export function getNotificationText(
     channelName: t('notification.channelName'),
     title: t(`status.${status}`),
     body:
-      status === 'paused'
-        ? t('notification.pausedBody', { duration })
+      status === 'paused' || status === 'finished'
+        ? t('notification.stoppedBody', { duration })
         : t('notification.runningBody'),
     pauseLabel: t('session.pause'),
   };

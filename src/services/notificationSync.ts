@@ -5,7 +5,7 @@ import type { LiveSession } from '../stores/sessionStore';
 import type { AppServices } from './appServices';
 import { createErrorLogger } from './errorLogger';
 
-export type NotificationStatus = FocusStatus | 'paused' | 'camera_unavailable';
+export type NotificationStatus = FocusStatus | 'paused' | 'finished' | 'camera_unavailable';
 
 export type GetNotificationText = (
   language: Language,
@@ -24,7 +24,7 @@ export function syncNotification(
   let contentKey: string | null = null;
 
   function getStatus(session: LiveSession): NotificationStatus {
-    if (session.phase !== 'running') return 'paused';
+    if (session.phase !== 'running') return session.phase;
     return isCameraFailure(camera.store.getState().status) ? 'camera_unavailable' : session.status;
   }
 
@@ -39,7 +39,7 @@ export function syncNotification(
 
     const elapsedMs = session.totals.totalMs;
     const text = getNotificationText(language, status, elapsedMs);
-    notifier.show({ ...text, elapsedMs, isRunning: status !== 'paused' }).catch((error) => {
+    notifier.show({ ...text, elapsedMs, isRunning: session.phase === 'running' }).catch((error) => {
       contentKey = null;
       logError(error);
     });

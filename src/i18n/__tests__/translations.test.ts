@@ -66,7 +66,11 @@ test.each([
   expect(getFormatter(language).formatBytes(byteCount)).toBe(expected);
 });
 
-test('the notification text has the elapsed time only while paused', () => {
+test('the notification text has the elapsed time only while the timer is stopped', () => {
+  expect(getNotificationText('en', 'finished', 125_000)).toMatchObject({
+    title: 'Saving…',
+    body: 'Study time: 2 min 5 s',
+  });
   expect(getNotificationText('en', 'paused', 125_000).body).toBe('Study time: 2 min 5 s');
   expect(getNotificationText('en', 'focused', 125_000).body).toBe('Study in progress');
 });

@@ -129,7 +129,10 @@ it('service stop: keeps the session and its notification until the final record 
   await finishSession();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(getLiveSession()).toMatchObject({ phase: 'finished', hasSaveFailed: true });
-  expect(platform.sessionNotifier.notification).not.toBeNull();
+  expect(platform.sessionNotifier.notification).toMatchObject({
+    title: 'finished',
+    isRunning: false,
+  });
 
   platform.keyValueStore.rejectsWrites = false;
   await jest.advanceTimersByTimeAsync(1_000);
