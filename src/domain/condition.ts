@@ -1,6 +1,6 @@
 import {
   FRAME_JITTER_MS,
-  MAX_DISAGREEING_FRAME_COUNT,
+  MAX_CONTRARY_FRAME_COUNT,
   MAX_UNKNOWN_DURATION_MS,
   MIN_AGREEMENT_RATIO,
 } from './thresholds';
@@ -10,7 +10,7 @@ export type Evidence = 'agreeing' | 'contrary' | 'unknown';
 
 interface Sample {
   timeMs: number;
-  isAgreeing: boolean;
+  evidence: Evidence;
 }
 
 interface InactiveCondition {
@@ -47,11 +47,11 @@ export function updateCondition(
 ): Condition {
   return condition.isActive
     ? updateActiveCondition(condition, evidence, nowMs)
-    : addSample(
-        condition,
-        { timeMs: nowMs, isAgreeing: evidence === 'agreeing' },
-        triggerDurationMs,
-      );
+    : addSample(condition, { timeMs: nowMs, evidence }, triggerDurationMs);
+}
+
+function isAgreeing({ evidence }: Sample): boolean {
+  return evidence === 'agreeing';
 }
 
 function addSample(
@@ -60,21 +60,27 @@ function addSample(
   triggerDurationMs: number,
 ): Condition {
   const samples = [...condition.samples, sample];
-  if (!sample.isAgreeing) {
-    const recentSamples = samples.slice(-(MAX_DISAGREEING_FRAME_COUNT + 1));
-    const isTolerated = recentSamples.some(({ isAgreeing }) => isAgreeing);
+  if (!isAgreeing(sample)) {
+    const disagreeingSamples = samples.slice(samples.findLastIndex(isAgreeing) + 1);
+    const contraryCount = disagreeingSamples.filter(
+      ({ evidence }) => evidence === 'contrary',
+    ).length;
+    const isTolerated =
+      condition.samples.length > 0 &&
+      contraryCount <= MAX_CONTRARY_FRAME_COUNT &&
+      sample.timeMs - disagreeingSamples[0]!.timeMs <= MAX_UNKNOWN_DURATION_MS;
     return isTolerated ? { isActive: false, samples } : INACTIVE_CONDITION;
   }
 
   // The window slides, so a long run of blinking does not delay a closure that follows it.
   const windowStartIndex = samples.findLastIndex(
-    ({ timeMs, isAgreeing }) =>
-      isAgreeing && sample.timeMs - timeMs >= triggerDurationMs - FRAME_JITTER_MS,
+    (start) =>
+      isAgreeing(start) && sample.timeMs - start.timeMs >= triggerDurationMs - FRAME_JITTER_MS,
   );
   if (windowStartIndex < 0) return { isActive: false, samples };
 
   const windowSamples = samples.slice(windowStartIndex);
-  const agreeingCount = windowSamples.filter(({ isAgreeing }) => isAgreeing).length;
+  const agreeingCount = windowSamples.filter(isAgreeing).length;
   return agreeingCount >= windowSamples.length * MIN_AGREEMENT_RATIO
     ? ACTIVE_CONDITION
     : { isActive: false, samples: windowSamples };
@@ -95,7 +101,7 @@ function updateActiveCondition(
   }
 
   const contraryTimesMs = [...condition.contraryTimesMs, nowMs];
-  return contraryTimesMs.length > MAX_DISAGREEING_FRAME_COUNT
+  return contraryTimesMs.length > MAX_CONTRARY_FRAME_COUNT
     ? { ...INACTIVE_CONDITION, clearedAtMs: contraryTimesMs[0] }
     : { isActive: true, disagreeingSinceMs, contraryTimesMs };
 }

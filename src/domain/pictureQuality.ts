@@ -1,6 +1,6 @@
 import type { AnalyzedFrame, PictureIssue } from './frame';
 import {
-  MAX_DISAGREEING_FRAME_COUNT,
+  MAX_CONTRARY_FRAME_COUNT,
   MIN_AGREEMENT_RATIO,
   MIN_BRIGHTNESS,
   MIN_FACE_SIZE_RATIO,
@@ -54,7 +54,7 @@ export function debounceIssue(
   );
   const issues = samples.map((sample) => sample.issue).filter(Boolean);
   const isFrequent = issues.length > samples.length * (1 - MIN_AGREEMENT_RATIO);
-  if (issues.length <= MAX_DISAGREEING_FRAME_COUNT) return { stable: null, samples };
+  if (issues.length <= MAX_CONTRARY_FRAME_COUNT) return { stable: null, samples };
   if (issues.includes(previous.stable)) return { stable: previous.stable, samples };
   return { stable: isFrequent ? (issues.at(-1) ?? null) : null, samples };
 }

@@ -16,11 +16,11 @@ export const TRIGGER_DURATION_MS: Record<ClipReason, number> = {
   posture_change: 5_000,
   face_absent: 10_000,
 };
-/** Consecutive missing or contrary frames that neither reset nor clear a condition. */
-export const MAX_DISAGREEING_FRAME_COUNT = 2;
+/** Contrary frames since the latest agreeing one that neither reset nor clear a condition. */
+export const MAX_CONTRARY_FRAME_COUNT = 2;
 /** Fraction of the frames in the trigger duration that must agree. */
 export const MIN_AGREEMENT_RATIO = 0.75;
-/** How long an active condition survives frames in which it cannot be measured. */
+/** How long a condition or its timer survives frames in which it cannot be measured. */
 export const MAX_UNKNOWN_DURATION_MS = 2_000;
 
 // Picture quality

@@ -45,16 +45,38 @@ describe.each([200, 500])('with a frame every %i ms', (frameIntervalMs) => {
   });
 
   it.each([
-    ['contrary', READING],
-    ['missing', ABSENT],
-  ])('keeps the timer through two %s frames and resets it on the third', (_description, frame) => {
-    const getClipOffsetMs = (frameCount: number) =>
-      startScript()
-        .playFrames(TURNED_AWAY, 2_000)
-        .playFrames(frame, frameCount * frameIntervalMs)
-        .playFrames(TURNED_AWAY, 6_000).clips[0]?.offsetMs;
-    expect(getClipOffsetMs(2)).toBe(15_000);
-    expect(getClipOffsetMs(3)).toBe(17_000 + 3 * frameIntervalMs);
+    ['continues through two contrary frames', READING, 2 * frameIntervalMs, 15_000],
+    [
+      'resets on the third contrary frame',
+      READING,
+      3 * frameIntervalMs,
+      17_000 + 3 * frameIntervalMs,
+    ],
+    ['continues through 1 s without a face', ABSENT, 1_000, 15_000],
+    ['resets after 3 s without a face', ABSENT, 3_000, 20_000],
+  ])('the timer %s', (_description, frame, durationMs, expectedOffsetMs) => {
+    const script = startScript()
+      .playFrames(TURNED_AWAY, 2_000)
+      .playFrames(frame, durationMs)
+      .playFrames(TURNED_AWAY, 6_000);
+    expect(script.clips).toMatchObject([{ offsetMs: expectedOffsetMs }]);
+  });
+
+  it('fires on a turned head that the detector loses for 1 s in every 5 s', () => {
+    const frames = Array.from({ length: 5_000 / frameIntervalMs }, (_, index) =>
+      index * frameIntervalMs < 1_000 ? ABSENT : TURNED_AWAY,
+    );
+    const script = startScript().playFrames(frames, 600_000).finishSession();
+    expect(script.clips).toMatchObject([{ reason: 'posture_change' }]);
+    expect(script.state.totals.focusedMs).toBe(14_000);
+  });
+
+  it('does not join two blinks across 2 s without a face', () => {
+    const script = startScript()
+      .playFrames(EYES_CLOSED, 1_000)
+      .playFrames(ABSENT, 2_000)
+      .playFrames(EYES_CLOSED, 1_000);
+    expect(script.clips).toEqual([]);
   });
 
   it('clears a condition on the third contrary frame', () => {
