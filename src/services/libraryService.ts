@@ -106,7 +106,10 @@ export function createLibraryService(
       do {
         page = await listSessions(TODAY_PAGE_SIZE, page?.nextCursor);
         for (const session of page.sessions) {
-          if (isBeforeToday(session.startedAt) && isBeforeToday(session.endedAt)) continue;
+          // The `endedAt` of an interrupted session is an estimate that omits a laptop's sleep.
+          const hasEndedBeforeToday =
+            session.status === 'finished' && isBeforeToday(session.endedAt);
+          if (isBeforeToday(session.startedAt) && hasEndedBeforeToday) continue;
           focusedMs += sumFocusedMs(await sessionRepository.readTimeline(session), today);
         }
         // Sessions do not overlap, so only the last one that started before today can reach it.

@@ -2,7 +2,12 @@ import { execFileSync } from 'node:child_process';
 
 import { sumBy } from 'es-toolkit/math';
 
-import { beginTestSession, installFakeTimers, launchApp } from '../../../test/appHarness';
+import {
+  beginTestSession,
+  installFakeTimers,
+  killAndRelaunch,
+  launchApp,
+} from '../../../test/appHarness';
 import { createFakePlatform } from '../../../test/fakePlatform';
 import { EYES_CLOSED, READING } from '../../../test/frames';
 import { storeSession } from '../../../test/recordBuilders';
@@ -77,6 +82,19 @@ it('counts the time after a wall clock that was days behind is corrected', async
   await playCamera(READING, 20_000);
   await finishSession();
   expect(await app.library.getTodayFocusedMs()).toBe(20_000);
+});
+
+it('counts an interrupted session that was resumed today, after a sleep that stopped the monotonic clock', async () => {
+  const { app, platform, playCamera } = await beginTestSession();
+  await playCamera(READING, 30_000);
+  app.session.pauseSession();
+  platform.clock.wallClockOffsetMs = 86_400_000;
+  app.session.resumeSession();
+  await playCamera(READING, 20_000);
+  app.session.pauseSession();
+  await jest.advanceTimersByTimeAsync(0);
+  const { library } = await killAndRelaunch(platform);
+  expect(await library.getTodayFocusedMs()).toBe(19_800);
 });
 
 it('protects the running session and its open clip', async () => {
