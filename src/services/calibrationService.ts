@@ -61,9 +61,12 @@ export function createCalibrationService(
     function acquireCamera(): void {
       releaseLease ??= camera.acquireCamera({
         facing,
-        onFailure: handleFailure,
-        // Android's permission prompt also takes the app out of view. Only a frame releases the
-        // camera, so that a refused prompt is not followed by another.
+        // Android's permission prompt also takes the app out of view. A refusal keeps the lease,
+        // because acquiring it again would show another prompt.
+        onFailure(failure) {
+          if (!isInView && failure !== 'permission_denied') releaseCamera();
+          handleFailure();
+        },
         onFrame(frame) {
           if (isInView) return handleFrame(frame);
           releaseCamera();

@@ -34,6 +34,23 @@ it('camera left on: releases the camera while Setup is out of view, and keeps th
   });
 });
 
+it.each(['model_failed', null] as const)(
+  'camera left on: does not retry while Setup is out of view and the analyzer gives %s',
+  async (output) => {
+    const platform = createFakePlatform();
+    platform.faceAnalyzer.output = output;
+    const { camera } = await openSetup(platform);
+    platform.lifecycle.emitEvent('background');
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(platform.faceAnalyzer).toMatchObject({ facing: null, startCount: 1 });
+
+    platform.faceAnalyzer.output = READING;
+    platform.lifecycle.emitEvent('active');
+    await jest.advanceTimersByTimeAsync(200);
+    expect(camera.store.getState().status).toBe('running');
+  },
+);
+
 it('camera left on: does not open the camera when Setup is left during the permission prompt', async () => {
   const platform = createFakePlatform();
   (await launchApp(platform)).calibration.openCamera('front')();
