@@ -10,6 +10,22 @@ describe('key-value store', () => {
     expect(await store.listKeys('s/', { beforeKey: 's/4', limit: 2 })).toEqual(['s/3', 's/2']);
   });
 
+  test('reads the keys again only after one was added or removed', async () => {
+    const { phone, platform } = launchAdapters('android');
+    const store = platform.keyValueStore;
+    const getAllKeys = jest.spyOn(phone.asyncStorage, 'getAllKeys');
+    for (const value of ['first', 'second']) {
+      await store.setMany([['s/1', value]]);
+      expect(await store.listKeys('s/')).toEqual(['s/1']);
+    }
+    expect(getAllKeys).toHaveBeenCalledTimes(1);
+
+    void store.setMany([['s/2', 'value']]);
+    expect(await store.listKeys('s/')).toEqual(['s/2', 's/1']);
+    void store.removeMany(['s/1']);
+    expect(await store.listKeys('s/')).toEqual(['s/2']);
+  });
+
   test('applies unawaited operations in call order', async () => {
     const store = launchAdapters('android').platform.keyValueStore;
     void store.setMany([['key', 'first']]);
