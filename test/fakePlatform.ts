@@ -1,4 +1,5 @@
 import type { CameraPreview } from '../src/ports/camera';
+import type { Timers } from '../src/ports/device';
 import type { AppPlatform, BackgroundCapture } from '../src/ports/platform';
 import { FakeClipRecorder, FakeFaceAnalyzer } from './fakeCamera';
 import {
@@ -25,6 +26,7 @@ export function createFakePlatform({
     keyValueStore,
     clipStorage,
     clock,
+    timers: globalThis as Timers,
     backgroundCapture: 'always' as BackgroundCapture,
     faceAnalyzer: new FakeFaceAnalyzer(),
     CameraPreview: (() => null) as CameraPreview,

@@ -8,6 +8,7 @@ import { createKeyValueStore } from './keyValueStore';
 import { lifecycle } from './lifecycle';
 import { createSessionLock } from './sessionLock';
 import { clipSharer, deviceVerifier } from './sharing';
+import { getTimers } from './timers';
 import { createWakeLocks } from './wakeLocks';
 
 /** Call once, from the entry file: Android can deliver notification events before any screen. */
@@ -19,6 +20,7 @@ export function createNativePlatform(): AppPlatform {
     keyValueStore: createKeyValueStore(),
     sessionLock: createSessionLock(),
     clock: { getMonotonicMs: () => HotalumiDevice.getMonotonicMs(), getEpochMs: () => Date.now() },
+    timers: getTimers(),
     lifecycle,
     wakeLocks: createWakeLocks(),
     deviceVerifier,

@@ -9,7 +9,10 @@ export interface Clock {
   getEpochMs(): number;
 }
 
-/** `destroyed`: Android destroyed the Activity while the process keeps running. */
+/** Unlike the global timers on Android, these also fire while the screen is off. */
+export type Timers = Pick<typeof globalThis, 'setTimeout' | 'clearTimeout'>;
+
+/** `destroyed`: Android destroyed the Activity without recreating it; the process keeps running. */
 export type LifecycleEvent = 'active' | 'background' | 'destroyed';
 
 export interface AppLifecycle {

@@ -7,6 +7,7 @@ import type {
   HtmlDocument,
   Ringer,
   SessionNotifier,
+  Timers,
   TonePlayer,
   WakeLocks,
 } from './device';
@@ -25,6 +26,7 @@ export interface AppPlatform {
   keyValueStore: KeyValueStore;
   sessionLock: SessionLock;
   clock: Clock;
+  timers: Timers;
   lifecycle: AppLifecycle;
   wakeLocks: WakeLocks;
   deviceVerifier: DeviceVerifier;

@@ -32,7 +32,11 @@ export interface CameraManager extends CameraService {
 }
 
 /** Shares one camera between Setup, the session and the open clip, and restarts it on failure. */
-export function createCameraManager({ faceAnalyzer, lifecycle }: AppPlatform): CameraManager {
+export function createCameraManager({
+  faceAnalyzer,
+  lifecycle,
+  timers,
+}: AppPlatform): CameraManager {
   const store = createCameraStore();
   let leases: CameraLease[] = [];
   let latestFrame: AnalyzedFrame | null = null;
@@ -43,13 +47,13 @@ export function createCameraManager({ faceAnalyzer, lifecycle }: AppPlatform): C
   let isRetryScheduled = false;
 
   function cancelTimer(): void {
-    clearTimeout(timer);
+    timers.clearTimeout(timer);
     isRetryScheduled = false;
   }
 
   function startFrameTimeout(timeoutMs: number): void {
     cancelTimer();
-    timer = setTimeout(() => handleFailure('unavailable'), timeoutMs);
+    timer = timers.setTimeout(() => handleFailure('unavailable'), timeoutMs);
   }
 
   function handleFrame(frame: AnalyzedFrame): void {
@@ -65,7 +69,8 @@ export function createCameraManager({ faceAnalyzer, lifecycle }: AppPlatform): C
       cancelTimer();
       const delayMs = RETRY_DELAY_MS[failure];
       isRetryScheduled = delayMs !== null;
-      if (delayMs !== null) timer = setTimeout(() => restartCamera({ isAutomatic: true }), delayMs);
+      if (delayMs !== null)
+        timer = timers.setTimeout(() => restartCamera({ isAutomatic: true }), delayMs);
     }
     store.setState({ status: failure });
     for (const lease of leases) lease.onFailure?.(failure);

@@ -11,11 +11,6 @@ import { createErrorLogger } from './errorLogger';
 /** Applies separately to the pending record, the first frame and the completion of the file. */
 export const RECORDER_TIMEOUT_MS = 5_000;
 
-function applyTimeout<T>(stepName: string, promise: Promise<T>): Promise<T> {
-  const message = `${stepName} did not settle within ${RECORDER_TIMEOUT_MS} ms.`;
-  return pTimeout(promise, { milliseconds: RECORDER_TIMEOUT_MS, message });
-}
-
 export interface ClipWriterListener {
   /** Stores the record. Recording starts only if this resolves. */
   onPending(clip: PendingClip): Promise<void>;
@@ -37,11 +32,16 @@ export interface ClipWriter {
 
 /** Runs one recording at a time on a recorder that may be slow, fail or never settle. */
 export function createClipWriter(
-  { clipRecorder, clipStorage }: AppPlatform,
+  { clipRecorder, clipStorage, timers }: AppPlatform,
   listener: ClipWriterListener,
 ): ClipWriter {
   const runExclusive = pLimit(1);
   let stopController: AbortController | undefined;
+
+  function applyTimeout<T>(stepName: string, promise: Promise<T>): Promise<T> {
+    const message = `${stepName} did not settle within ${RECORDER_TIMEOUT_MS} ms.`;
+    return pTimeout(promise, { milliseconds: RECORDER_TIMEOUT_MS, message, customTimers: timers });
+  }
 
   /** Rejects when the file cannot be probed; its record then stays pending for launch recovery. */
   async function waitForFile(clip: PendingClip, recording: ClipRecording): Promise<void> {

@@ -44,7 +44,7 @@ export function createSessionRunner(
   setup: { camera: CameraFacing; baseline: Baseline },
   listener: SessionRunnerListener,
 ): SessionRunner {
-  const { clock, clipRecorder, clipStorage } = platform;
+  const { clock, timers, clipRecorder, clipStorage } = platform;
   const getTimestamp = (): Timestamp => ({
     monotonicMs: Math.round(clock.getMonotonicMs()),
     epochMs: Math.round(clock.getEpochMs()),
@@ -64,7 +64,7 @@ export function createSessionRunner(
   let isClosed = false;
 
   const getLatestClipId = () => `${id}-${clipCount}`;
-  const saver = createSessionSaver(persistence, publishState);
+  const saver = createSessionSaver(persistence, timers, publishState);
   const clipWriter = createClipWriter(platform, {
     onPending: saver.savePendingClip,
     onFileClosed(clip, fileInfo) {
@@ -145,14 +145,14 @@ export function createSessionRunner(
     if (isClosed) return;
     saver.retryFailedWrites();
     const untilDeadlineMs = getNextDeadlineMs(state) - getTimestamp().monotonicMs;
-    tickTimer = setTimeout(handleTick, Math.min(TICK_INTERVAL_MS, untilDeadlineMs));
+    tickTimer = timers.setTimeout(handleTick, Math.min(TICK_INTERVAL_MS, untilDeadlineMs));
   }
 
   function publishState(): void {
     if (isClosed) return;
     if (isRecorderDrained && saver.isComplete()) {
       isClosed = true;
-      clearTimeout(tickTimer);
+      timers.clearTimeout(tickTimer);
       listener.onClosed(id);
       return;
     }

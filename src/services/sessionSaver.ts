@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 
 import type { PendingClip, Session } from '../domain/records';
 import { listTimelineEntries, type Timeline } from '../domain/timeline';
+import type { Timers } from '../ports/device';
 import type { ClipFileInfo } from '../ports/storage';
 import { createErrorLogger } from './errorLogger';
 import type { Persistence } from './persistence';
@@ -33,6 +34,7 @@ const MAX_CLIP_FAILURE_COUNT = 3;
 /** Holds each write of one session until it succeeds or a newer one replaces it. */
 export function createSessionSaver(
   { sessionRepository, clipRepository, incrementRevision }: Persistence,
+  timers: Timers,
   onStatusChanged: () => void,
 ): SessionSaver {
   const unsavedWrites = new Map<string, Write>();
@@ -40,7 +42,10 @@ export function createSessionSaver(
   let storedEntryCount = 0;
 
   function attemptWrite(key: string, write: Write): void {
-    write.attempt = pTimeout(write.execute(), { milliseconds: WRITE_TIMEOUT_MS })
+    write.attempt = pTimeout(write.execute(), {
+      milliseconds: WRITE_TIMEOUT_MS,
+      customTimers: timers,
+    })
       .then(
         () => {
           if (unsavedWrites.get(key) === write) unsavedWrites.delete(key);

@@ -36,6 +36,7 @@ export function createWebPlatform(
     keyValueStore,
     sessionLock,
     clock: { getMonotonicMs: () => performance.now(), getEpochMs: () => Date.now() },
+    timers: globalThis,
     lifecycle,
     wakeLocks: createWakeLocks(lifecycle),
     deviceVerifier,

@@ -26,9 +26,9 @@ export function createDeviceModuleDouble(system: System) {
       if (!file) throw new Error(`Cannot open "${uri}".`);
       return file.durationMs;
     },
-    addListener(_eventName: 'onActivityDestroy', listener: () => void) {
-      system.events.on('activityDestroyed', listener);
-      return { remove: () => system.events.off('activityDestroyed', listener) };
+    addListener(eventName: 'onActivityDestroy', listener: () => void) {
+      system.events.on(eventName, listener);
+      return { remove: () => system.events.off(eventName, listener) };
     },
   };
 }

@@ -76,9 +76,10 @@ export class System {
     this.setAppState('active');
   }
 
-  destroyActivity(): void {
+  destroyActivity({ isChangingConfigurations = false } = {}): void {
     this.setAppState('background');
     this.hasActivity = false;
     this.events.emit('activityDestroyed');
+    if (!isChangingConfigurations) this.events.emit('onActivityDestroy');
   }
 }

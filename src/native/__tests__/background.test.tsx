@@ -73,6 +73,25 @@ describe('Android', () => {
     expect((await readNewestDetail(app)).clips).toHaveLength(1);
   });
 
+  test.each([true, false])(
+    'stalled timers: a camera that stops is restarted (error reported: %s)',
+    async (isErrorReported) => {
+      const { phone, platform, runFor } = await beginWithPreview('android');
+      phone.system.setAppState('background');
+      phone.areTimersStalled = true;
+      await runFor(20_000);
+      const cameraSession = phone.camera.openSession!;
+      cameraSession.isStarted = false;
+      if (isErrorReported) cameraSession.errorListeners.forEach((listener) => listener());
+      await runFor(2_500);
+      expect(phone.notifier.visibleNotification?.title).toBe('camera_unavailable');
+
+      await runFor(30_000);
+      expect(phone.notifier.visibleNotification?.title).toBe('focused');
+      expect((await readStoredSession(platform)).totalMs).toBeGreaterThanOrEqual(44_500);
+    },
+  );
+
   test('one clip spans the reconfigurations of an app switch', async () => {
     const { phone, runFor, finishSession } = await beginWithPreview('android');
     await runFor(6_000, EYES_CLOSED);
@@ -98,6 +117,17 @@ describe('Android', () => {
     await runFor(3_000);
     expect(getCameraStatus()).toBe('running');
     expect(phone.notifier.visibleNotification?.title).toBe('focused');
+  });
+
+  test('a configuration change restarts the camera and does not pause', async () => {
+    const { phone, runFor, getLiveSession, finishSession } = await beginWithPreview('android');
+    await runFor(8_000, EYES_CLOSED);
+    phone.system.destroyActivity({ isChangingConfigurations: true });
+    await runFor(500, READING);
+    phone.system.setAppState('active');
+    await runFor(6_000);
+    expect(getLiveSession()).toMatchObject({ phase: 'running', status: 'focused' });
+    expect((await finishSession()).clips).toHaveLength(1);
   });
 
   test('Activity destruction pauses, keeps the clip, and a new Activity resumes', async () => {

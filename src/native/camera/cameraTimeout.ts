@@ -1,5 +1,7 @@
 import pTimeout from 'p-timeout';
 
+import { getTimers } from '../timers';
+
 const CAMERA_CALL_TIMEOUT_MS = 10_000;
 
 /**
@@ -8,5 +10,9 @@ const CAMERA_CALL_TIMEOUT_MS = 10_000;
  */
 export function applyCameraTimeout<T>(callName: string, nativeCall: Promise<T>): Promise<T> {
   const message = `${callName} did not settle within ${CAMERA_CALL_TIMEOUT_MS} ms.`;
-  return pTimeout(nativeCall, { milliseconds: CAMERA_CALL_TIMEOUT_MS, message });
+  return pTimeout(nativeCall, {
+    milliseconds: CAMERA_CALL_TIMEOUT_MS,
+    message,
+    customTimers: getTimers(),
+  });
 }
