@@ -5,7 +5,12 @@ import {
   type FocusStatus,
   type Session,
 } from '../src/domain/records';
-import { addToTimeline, EMPTY_TIMELINE, listTimelineEntries } from '../src/domain/timeline';
+import {
+  addToTimeline,
+  EMPTY_TIMELINE,
+  listTimelineEntries,
+  MINUTE_MS,
+} from '../src/domain/timeline';
 import { addToBucket, EMPTY_BUCKETS, sumBuckets } from '../src/domain/totals';
 import { createClipRepository } from '../src/services/clipRepository';
 import { createSessionRepository } from '../src/services/sessionRepository';
@@ -16,7 +21,6 @@ import { startSceneCanvas } from './camera/sceneCanvas';
 import { SCENES, type Scene } from './camera/scenes';
 import { SAMPLE_SESSIONS, type SampleSession } from './sampleSessions';
 
-const MINUTE_MS = 60_000;
 const SAMPLE_ID_SUFFIX = '-sample';
 const SAMPLE_VIDEO_DURATION_MS = 3_000;
 const SAMPLE_BASELINE = { yaw: 0, pitch: -8, roll: 0, leftEyeOpen: 0.9, rightEyeOpen: 0.9 };

@@ -67,13 +67,13 @@ function createHead({ yawDegrees, areEyesClosed }: StudentPose): string {
   const sine = Math.sin(yawRadians);
 
   /** Projects a feature at `depth` pixels in front of the head's axis; mirrors it if `x` < 0. */
-  function project(feature: string, x: number, y: number, depth: number) {
+  function projectFeature(feature: string, x: number, y: number, depth: number) {
     const projectedX = x * Math.cos(yawRadians) + depth * sine;
     const scaleX = Math.cos(yawRadians + x / 160) * (x < 0 ? -1 : 1);
     return `<g transform="translate(${projectedX} ${y}) scale(${scaleX} 1)">${feature}</g>`;
   }
   function projectPair(feature: string, x: number, y: number, depth: number) {
-    return project(feature, -x, y, depth) + project(feature, x, y, depth);
+    return projectFeature(feature, -x, y, depth) + projectFeature(feature, x, y, depth);
   }
 
   const eyeWithBrow = `
@@ -88,8 +88,8 @@ function createHead({ yawDegrees, areEyesClosed }: StudentPose): string {
     <path d="M-80 -20C-80 -125 80 -125 80 -20C82 60 ${chinX + 42} 116 ${chinX} 116C${chinX - 42} 116 -82 70 -80 -20Z" fill="url(#skin)"/>
     ${projectPair('<ellipse rx="16" ry="10" fill="#EE8F80" opacity=".3" filter="url(#shade)"/>', 46, 38, 48)}
     ${projectPair(eyeWithBrow, 36, 0, 54)}
-    ${project(NOSE, 0, 40, 88)}
-    ${project(MOUTH, 0, 74, 70)}
+    ${projectFeature(NOSE, 0, 40, 88)}
+    ${projectFeature(MOUTH, 0, 74, 70)}
     <path d="M-83 -4C-104 -150 104 -150 83 -4Q74 -50 ${chinX + 24} -76Q-24 -44 -70 -48Z" fill="${HAIR_COLOR}"/>`;
 }
 

@@ -11,7 +11,7 @@ interface CameraLayoutProps extends PropsWithChildren {
   header: ReactNode;
   /** Also fills the area behind the status bar. */
   headerColor?: ColorName;
-  stage: ReactNode;
+  previewArea: ReactNode;
   actions: ReactNode;
 }
 
@@ -19,7 +19,7 @@ interface CameraLayoutProps extends PropsWithChildren {
 export function CameraLayout({
   header,
   headerColor = 'background',
-  stage,
+  previewArea,
   actions,
   children,
 }: CameraLayoutProps) {
@@ -41,7 +41,7 @@ export function CameraLayout({
           edges={['left', 'right', 'bottom']}
           style={[styles.frame, isLandscape && styles.row]}
         >
-          <View style={styles.stage}>{stage}</View>
+          <View style={styles.previewArea}>{previewArea}</View>
           <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
             <ScrollView
               alwaysBounceVertical={false}
@@ -65,7 +65,7 @@ const useStyles = createStylesHook((colors) => ({
   frame: { flex: 1, width: '100%' },
   column: { maxWidth: MAX_COLUMN_WIDTH },
   row: { flexDirection: 'row' },
-  stage: { flex: 1 },
+  previewArea: { flex: 1 },
   fitContent: { flexGrow: 0 },
   bottomPanel: { maxHeight: '62%' },
   sidePanel: { width: 360, maxWidth: '58%' },

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/theme';
 import { TEXT_VARIANTS } from '../../design/typography';
+import { MINUTE_MS } from '../../domain/timeline';
 import { useTodayFocusedMs } from '../../hooks/libraryQueries';
 import { AppText, Card, DurationFigure, StatusIcon } from '../ui';
 import { FireflyGlow } from './FireflyGlow';
-
-const MINUTE_MS = 60_000;
 
 export function TodayCard({ children }: PropsWithChildren) {
   const { t } = useTranslation();

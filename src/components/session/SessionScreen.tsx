@@ -11,7 +11,7 @@ import { CameraLayout } from '../camera/CameraLayout';
 import { StackRedirect } from '../layout/StackRedirect';
 import { Button, ConfirmDialog } from '../ui';
 import { ElapsedTimer, StatusCounters } from './LiveTotals';
-import { SessionStage } from './SessionStage';
+import { SessionPreviewArea } from './SessionPreviewArea';
 import { StatusBanner } from './StatusBanner';
 import { ToneToggle } from './ToneToggle';
 import { BANNER_APPEARANCE, useBannerState } from './useBannerState';
@@ -46,7 +46,7 @@ function LiveSessionView({ phase }: Pick<LiveSession, 'phase'>) {
       <CameraLayout
         header={<StatusBanner state={bannerState} />}
         headerColor={BANNER_APPEARANCE[bannerState].background}
-        stage={<SessionStage />}
+        previewArea={<SessionPreviewArea />}
         actions={
           <>
             <Button

@@ -19,7 +19,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** An ellipse around the origin, drawn clockwise from the top, and its length in the same units. */
 const OUTLINE_PATH = 'M0 -132A102 132 0 0 1 0 132A102 132 0 0 1 0 -132Z';
 const OUTLINE_LENGTH = 739;
-/** Extends beyond the view box, so that it covers a stage of any aspect ratio. */
+/** Extends beyond the view box, so that it covers a preview of any aspect ratio. */
 const SURROUND_PATH = `M-900 -900H900V900H-900Z${OUTLINE_PATH}`;
 
 function getFraction({ progress }: CalibrationStoreState): number {

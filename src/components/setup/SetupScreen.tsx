@@ -12,7 +12,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { isCameraFailure } from '../../stores/cameraStore';
 import { CameraFailureMessage } from '../camera/CameraFailureMessage';
 import { CameraLayout } from '../camera/CameraLayout';
-import { CameraStage } from '../camera/CameraStage';
+import { PreviewArea } from '../camera/PreviewArea';
 import { PictureIssueNotice } from '../camera/PictureIssueNotice';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { StackRedirect } from '../layout/StackRedirect';
@@ -62,8 +62,8 @@ function CalibrationView({ isRecalibrating }: { isRecalibrating: boolean }) {
           }
         />
       }
-      stage={
-        <CameraStage
+      previewArea={
+        <PreviewArea
           placeholder={
             isCameraFailure(cameraStatus) && <CameraFailureMessage failure={cameraStatus} />
           }
@@ -82,7 +82,7 @@ function CalibrationView({ isRecalibrating }: { isRecalibrating: boolean }) {
           }
         >
           <FaceOutline />
-        </CameraStage>
+        </PreviewArea>
       }
       actions={
         <>

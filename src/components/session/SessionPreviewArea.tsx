@@ -11,7 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLiveSession } from '../../hooks/useLiveSession';
 import { isCameraFailure } from '../../stores/cameraStore';
 import { CameraFailureMessage } from '../camera/CameraFailureMessage';
-import { CameraStage } from '../camera/CameraStage';
+import { PreviewArea } from '../camera/PreviewArea';
 import { PictureIssueNotice } from '../camera/PictureIssueNotice';
 import { Badge, Button, ErrorNotice, Notice, StateMessage } from '../ui';
 
@@ -59,7 +59,7 @@ function PausedMessage() {
   );
 }
 
-export function SessionStage() {
+export function SessionPreviewArea() {
   const { t } = useTranslation();
   const cameraStatus = useCameraStatus();
   const isPaused = useLiveSession('phase') === 'paused';
@@ -68,7 +68,7 @@ export function SessionStage() {
     <CameraFailureMessage failure={cameraStatus} />
   );
   return (
-    <CameraStage
+    <PreviewArea
       placeholder={isPaused ? <PausedMessage /> : failureMessage}
       notices={<SessionNotices />}
     >
@@ -82,7 +82,7 @@ export function SessionStage() {
           />
         </View>
       )}
-    </CameraStage>
+    </PreviewArea>
   );
 }
 

@@ -17,7 +17,7 @@ const FocusedPreview = memo(function FocusedPreview() {
   );
 });
 
-interface CameraStageProps extends PropsWithChildren {
+interface PreviewAreaProps extends PropsWithChildren {
   /** Covers the picture, and says why there is none. */
   placeholder: ReactNode;
   notices: ReactNode;
@@ -27,10 +27,10 @@ interface CameraStageProps extends PropsWithChildren {
  * The live picture, with `children` drawn over it. It has no rounded corners or permanent overlay,
  * which the compositor would apply to every video frame.
  */
-export function CameraStage({ placeholder, notices, children }: CameraStageProps) {
+export function PreviewArea({ placeholder, notices, children }: PreviewAreaProps) {
   const styles = useStyles();
   return (
-    <View style={styles.stage}>
+    <View style={styles.previewArea}>
       <FocusedPreview />
       {!placeholder && children}
       <ScrollView
@@ -47,7 +47,7 @@ export function CameraStage({ placeholder, notices, children }: CameraStageProps
 }
 
 const useStyles = createStylesHook((colors) => ({
-  stage: {
+  previewArea: {
     flex: 1,
     justifyContent: 'flex-end',
     overflow: 'hidden',
