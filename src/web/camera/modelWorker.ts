@@ -20,10 +20,10 @@ export function spawnModelWorker(role: ModelRole): ModelWorker {
   const remote = wrap<WorkerApi>(worker);
   const abortController = new AbortController();
   const { signal } = abortController;
-  worker.addEventListener('error', (event) => {
+  worker.onerror = (event) => {
     event.preventDefault();
     abortController.abort(new Error(`The ${role} worker failed: ${event.message ?? 'not loaded'}`));
-  });
+  };
 
   function applyTimeout<Result>(
     callName: keyof WorkerApi,
@@ -41,6 +41,8 @@ export function spawnModelWorker(role: ModelRole): ModelWorker {
     sleep: (durationMs) => applyTimeout('sleep', remote.sleep(durationMs)),
     terminate() {
       worker.terminate();
+      // Comlink holds `worker` until `remote` is collected, and the handler's scope holds `remote`.
+      worker.onerror = null;
       abortController.abort();
     },
   };

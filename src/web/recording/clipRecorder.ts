@@ -32,7 +32,8 @@ async function recordVideo(stream: MediaStream, options: RecordingOptions) {
     videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
     videoKeyFrameIntervalDuration: KEY_FRAME_INTERVAL_MS,
   };
-  const recorder = new MediaRecorder(new MediaStream(stream.getVideoTracks()), recorderOptions);
+  const videoStream = new MediaStream(stream.getVideoTracks());
+  const recorder = new MediaRecorder(videoStream, recorderOptions);
   const stopRecorder = () => recorder.stop();
 
   // A rejection skips the rest of the chain, so that the file never has a gap.
@@ -50,6 +51,8 @@ async function recordVideo(stream: MediaStream, options: RecordingOptions) {
   options.stopSignal.addEventListener('abort', stopRecorder);
 
   await new Promise((resolve) => (recorder.onstop = resolve));
+  // A live track retains every stream that contains it.
+  videoStream.getTracks().forEach((track) => videoStream.removeTrack(track));
   await Promise.allSettled([writeChain]);
 }
 
