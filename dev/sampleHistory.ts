@@ -40,8 +40,7 @@ async function recordSampleVideo({ clipFileStore }: WebStorage, reason: ClipReas
   const temporaryPath = `temporary/${reason}.${fileExtension}`;
   try {
     const fileInfo = await recorder.start(temporaryPath, SAMPLE_VIDEO_DURATION_MS).finished;
-    const file = (await clipFileStore.readFile(temporaryPath))!;
-    const contents = new Blob([await file.arrayBuffer()], { type: file.type });
+    const contents = (await clipFileStore.readFile(temporaryPath))!;
     return { reason, fileExtension, fileInfo, contents };
   } finally {
     sceneCanvas.stop();

@@ -94,3 +94,22 @@ test('the used bytes and the directory list follow every write and delete', asyn
     [3, ['s1'], undefined],
   ]);
 });
+
+test('readFile wraps no stored Blob, for which Chromium can kill the tab', async ({ page }) => {
+  const result = await page.evaluate(async () => {
+    const { clipFileStore } = window.adapters;
+    for (const text of ['ab', 'c']) {
+      await clipFileStore.appendChunk('s/1', new Blob([text], { type: 'video/mp4' }));
+    }
+    let wrappedBlobCount = 0;
+    window.Blob = new Proxy(Blob, {
+      construct(target, [parts, options]: [BlobPart[], BlobPropertyBag]) {
+        wrappedBlobCount += parts.filter((part) => part instanceof target).length;
+        return new target(parts, options);
+      },
+    });
+    const file = (await clipFileStore.readFile('s/1'))!;
+    return { wrappedBlobCount, type: file.type, text: await file.text() };
+  });
+  expect(result).toEqual({ wrappedBlobCount: 0, type: 'video/mp4', text: 'abc' });
+});

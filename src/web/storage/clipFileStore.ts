@@ -13,7 +13,7 @@ export interface ClipFileStore extends Pick<
   'getUsedBytes' | 'deleteClip' | 'listDirectories' | 'deleteDirectories'
 > {
   appendChunk(filePath: string, chunk: Blob): Promise<void>;
-  /** Returns null when the file is missing. The contents stay on disk until they are read. */
+  /** Returns a copy in memory, or null when the file is missing. */
   readFile(filePath: string): Promise<Blob | null>;
   /** Replaces the contents atomically. A file that has been deleted stays deleted. */
   replaceFile(filePath: string, contents: Blob): Promise<void>;
@@ -75,7 +75,10 @@ export function createClipFileStore(database: Database): ClipFileStore {
     async readFile(filePath) {
       const connection = await database.connect();
       const chunks = await connection.getAll('chunks', getChunkRange(splitFilePath(filePath)));
-      return chunks[0] ? new Blob(chunks, { type: chunks[0].type }) : null;
+      if (!chunks[0]) return null;
+      // Chromium can kill a tab that wraps or slices a stored Blob ("Bad blob references").
+      const buffers = await Promise.all(chunks.map((chunk) => chunk.arrayBuffer()));
+      return new Blob(buffers, { type: chunks[0].type });
     },
 
     replaceFile: (filePath, contents) =>
