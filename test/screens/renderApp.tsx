@@ -12,6 +12,8 @@ import { getNotificationText } from '../../src/i18n/getNotificationText';
 import type { AppPlatform } from '../../src/ports/platform';
 import { createAppServices } from '../../src/services/createAppServices';
 import { createSettingsService } from '../../src/services/settingsService';
+import type { FakeFaceAnalyzer } from '../fakeCamera';
+import type { FakePlatform } from '../fakePlatform';
 
 /** Advances the fake timers, then renders the query results and navigation that this caused. */
 export async function advanceTime(durationMs = 0): Promise<void> {
@@ -76,4 +78,13 @@ export async function renderRunningSession(platform: AppPlatform, options?: Rend
   await calibratePosture();
   await pressControl('begin-session-button');
   return app;
+}
+
+export async function playCamera(
+  platform: FakePlatform,
+  output: FakeFaceAnalyzer['output'],
+  durationMs: number,
+) {
+  platform.faceAnalyzer.output = output;
+  await advanceTime(durationMs);
 }

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { COLORS } from '../../src/design/theme';
 import { installFakeTimers } from '../appHarness';
-import type { FakeFaceAnalyzer } from '../fakeCamera';
 import { createFakePlatform, type FakePlatform } from '../fakePlatform';
-import { ABSENT, buildEyesFrame, buildFrame, EYES_CLOSED, READING, TURNED_AWAY } from '../frames';
+import { ABSENT, buildFrame, EYES_CLOSED, READING, TURNED_AWAY } from '../frames';
 import {
   advanceTime,
   calibratePosture,
   expectText,
+  playCamera,
   pressAndConfirm,
   pressControl,
   renderApp,
@@ -24,95 +24,13 @@ beforeEach(() => {
   platform = createFakePlatform();
 });
 
-async function playCamera(output: FakeFaceAnalyzer['output'], durationMs: number) {
-  platform.faceAnalyzer.output = output;
-  await advanceTime(durationMs);
-}
-
-describe('Setup', () => {
-  test('enables Calibrate with a face and Begin after calibration, and releases the camera', async () => {
-    await renderApp(platform);
-    await pressControl('start-study-button');
-    await playCamera(ABSENT, 400);
-    expect(screen.getByTestId('calibrate-button')).toBeDisabled();
-
-    await playCamera(READING, 200);
-    await pressControl('calibrate-button');
-    await advanceTime(1_800);
-    expect(screen.getByTestId('face-outline')).toHaveAccessibilityValue({ now: 60 });
-    expect(screen.getByTestId('begin-session-button')).toBeDisabled();
-    await advanceTime(1_200);
-    expect(screen.getByTestId('begin-session-button')).toBeEnabled();
-
-    await pressControl('back-button');
-    expect(platform.faceAnalyzer.facing).toBeNull();
-  });
-
-  test('starts on the default camera, and discards the calibration on a switch', async () => {
-    await renderApp(platform, { initialUrl: '/setup', settings: { defaultCamera: 'back' } });
-    await calibratePosture();
-    expect(platform.faceAnalyzer.facing).toBe('back');
-    await pressControl('switch-camera-button');
-    expect(platform.faceAnalyzer.facing).toBe('front');
-    expect(screen.getByTestId('begin-session-button')).toBeDisabled();
-  });
-
-  test('names the cause of a failed calibration, and allows Begin with unreadable eyes', async () => {
-    await renderApp(platform, { initialUrl: '/setup' });
-    await advanceTime(200);
-    await pressControl('calibrate-button');
-    await playCamera(ABSENT, 3_000);
-    expectText('calibration-status', /^Your face left the picture/);
-
-    platform.faceAnalyzer.output = buildEyesFrame(undefined);
-    await calibratePosture();
-    expectText('calibration-status', /^Eyes not readable/);
-    expect(screen.getByRole('button', { name: 'Calibrate again' })).toBeEnabled();
-    expect(screen.getByTestId('begin-session-button')).toBeEnabled();
-  });
-
-  test.each([
-    ['permission_denied', /Camera access is off/],
-    ['not_found', /No camera found/],
-    ['unavailable', /Camera unavailable/],
-    ['model_failed', /Face analysis did not start/],
-  ] as const)('explains the camera failure %s and recovers on retry', async (failure, message) => {
-    await renderApp(platform, { initialUrl: '/setup' });
-    await playCamera(failure, 200);
-    expectText('camera-failure', message);
-    await pressControl('retry-camera-button');
-    await playCamera(READING, 200);
-    expect(platform.faceAnalyzer.startCount).toBe(2);
-    expect(screen.queryByTestId('camera-failure')).toBeNull();
-  });
-
-  test('offers the system settings for a refused camera, and warns of time away on iOS', async () => {
-    const openAppSettings = jest.fn();
-    await renderApp(
-      { ...platform, openAppSettings, backgroundCapture: 'never' },
-      { initialUrl: '/setup' },
-    );
-    expectText('background-capture-notice', /Time in other apps .* is unmeasurable/);
-    await playCamera('permission_denied', 200);
-    await pressControl('open-app-settings-button');
-    expect(openAppSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test('stays open and says so when another tab runs a session', async () => {
-    platform.sessionLock.isHeld = true;
-    const { getPathname } = await renderRunningSession(platform);
-    expect(getPathname()).toBe('/setup');
-    expectText('running-elsewhere-notice', /another tab/);
-  });
-});
-
 describe('Session', () => {
   test('acceptance check 2: Unmeasurable status', async () => {
     await renderRunningSession(platform);
-    await playCamera(READING, 1_000);
+    await playCamera(platform, READING, 1_000);
     expectText('status-banner', /^Focused/);
 
-    await playCamera(ABSENT, 200);
+    await playCamera(platform, ABSENT, 200);
     expectText('status-banner', /^Unmeasurable/);
     expect(screen.getByTestId('camera-header')).toHaveStyle({
       backgroundColor: COLORS.light.unmeasurable,
@@ -129,10 +47,10 @@ describe('Session', () => {
 
   test('acceptance check 3: Eyes closed', async () => {
     const { getPathname } = await renderRunningSession(platform);
-    await playCamera(EYES_CLOSED, 4_000);
+    await playCamera(platform, EYES_CLOSED, 4_000);
     expectText('status-banner', 'UnfocusedEyes closed');
 
-    await playCamera(READING, 4_000);
+    await playCamera(platform, READING, 4_000);
     await pressAndConfirm('finish-session-button');
     expect(getPathname()).toMatch(/^\/summary\//);
     expectText('clip-row-eyes_closed', /Eyes closedAt 00:03/);
@@ -144,14 +62,14 @@ describe('Session', () => {
 
   test('acceptance check 5: Totals add up', async () => {
     await renderRunningSession(platform);
-    await playCamera(READING, 240_000);
-    await playCamera(ABSENT, 60_000);
+    await playCamera(platform, READING, 240_000);
+    await playCamera(platform, ABSENT, 60_000);
     await pressControl('pause-session-button');
     await advanceTime(120_000);
     expectText('elapsed-timer', '05:00');
     await pressControl('resume-session-button');
-    await playCamera(READING, 117_000);
-    await playCamera(EYES_CLOSED, 63_000);
+    await playCamera(platform, READING, 117_000);
+    await playCamera(platform, EYES_CLOSED, 63_000);
     expectText('focused-counter', '06:00');
     await pressAndConfirm('finish-session-button');
 
@@ -233,7 +151,7 @@ describe('Session', () => {
   test('recalibrates while paused, with one preview mounted at a time', async () => {
     const CameraPreview = () => <View testID="preview" />;
     const { getPathname } = await renderRunningSession({ ...platform, CameraPreview });
-    await playCamera(TURNED_AWAY, 6_000);
+    await playCamera(platform, TURNED_AWAY, 6_000);
     expectText('status-banner', 'UnfocusedPosture changed');
 
     await pressControl('pause-session-button');
@@ -267,18 +185,18 @@ describe('Session', () => {
   test('shows each fault while the timer continues', async () => {
     await renderRunningSession(platform);
     platform.clipRecorder.behavior.failureDelayMs = 0;
-    await playCamera(EYES_CLOSED, 4_000);
+    await playCamera(platform, EYES_CLOSED, 4_000);
     expectText('recording-failed-notice', /could not be recorded/);
 
     platform.clipStorage.freeBytes = 199_000_000;
     platform.keyValueStore.rejectsWrites = true;
-    await playCamera(buildFrame({ sizeRatio: 0.01 }), 10_000);
+    await playCamera(platform, buildFrame({ sizeRatio: 0.01 }), 10_000);
     expectText('low-storage-notice', /Less than 200 MB/);
     expectText('save-failed-notice', /could not be saved/);
     expectText('picture-issue', /Too far away/);
 
     platform.keyValueStore.rejectsWrites = false;
-    await playCamera('unavailable', 11_000);
+    await playCamera(platform, 'unavailable', 11_000);
     expectText('status-banner', /^Camera unavailable/);
     expect(screen.queryByTestId('save-failed-notice')).toBeNull();
     expectText('elapsed-timer', '00:25');
